@@ -1,0 +1,3 @@
+import type { Translations } from "@/locales/en"
+
+export const alerts: Translations["alerts"] = {}

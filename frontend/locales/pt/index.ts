@@ -1,0 +1,31 @@
+import { account } from "./account"
+import { alerts } from "./alerts"
+import { common } from "./common"
+import { customers } from "./customers"
+import { messages } from "./messages"
+import { order } from "./order"
+import { orders } from "./orders"
+import { quickAdd } from "./quick-add"
+import { search } from "./search"
+import { sessions } from "./sessions"
+import { settings } from "./settings"
+import { sync } from "./sync"
+import { time } from "./time"
+import { validation } from "./validation"
+
+export const pt = {
+  account,
+  alerts,
+  common,
+  customers,
+  messages,
+  order,
+  orders,
+  quickAdd,
+  search,
+  sessions,
+  settings,
+  sync,
+  time,
+  validation,
+}
