@@ -1,7 +1,6 @@
+from collections import defaultdict
 from enum import StrEnum, auto
-from itertools import groupby
 from math import ceil
-from operator import attrgetter
 from typing import Any, ClassVar
 
 from dibsbook.schemas import Schema
@@ -140,17 +139,16 @@ class DatabaseUnavailableError(DibsbookError):
     default_message = "The database is unavailable."
 
 
+GENERAL_ERRORS = (HttpsRequiredError, InternalError, DatabaseUnavailableError)
+BODY_ERRORS = (RequestTooLargeError, InvalidRequestError)
+
+
 def describe_errors(*errors: type[DibsbookError]) -> dict[int | str, dict[str, Any]]:
     """Return the OpenAPI `responses` for `errors` and for those that any route can raise."""
-    get_status_code = attrgetter("status_code")
-    all_errors = [*errors, HttpsRequiredError, InternalError, DatabaseUnavailableError]
+    descriptions: dict[int, list[str]] = defaultdict(list)
+    for error in (*errors, *GENERAL_ERRORS):
+        descriptions[error.status_code].append(f"`{error.code}`: {error.default_message}")
     return {
-        status_code: {
-            "model": ErrorResponse,
-            "description": " ".join(f"`{error.code}`: {error.default_message}" for error in group),
-        }
-        for status_code, group in groupby(sorted(all_errors, key=get_status_code), get_status_code)
+        status_code: {"model": ErrorResponse, "description": " ".join(descriptions[status_code])}
+        for status_code in sorted(descriptions)
     }
-
-
-BODY_ERRORS = (RequestTooLargeError, InvalidRequestError)
