@@ -10,7 +10,11 @@ const INDIAN_GROUP_BOUNDARY = /\B(?=(?:\d{2})*\d{3}$)/g
 /** Returns the symbol as written in `region`: USD is "$" in Ecuador and "US$" in Mexico. */
 export function getCurrencySymbol(currency: string, region: string | null): string {
   const regionData = getRegionData(region)
-  return regionData.currency === currency ? regionData.symbol : getCurrencyData(currency).symbol
+  if (regionData.currency === currency) return regionData.symbol
+
+  // A foreign currency must not look like the region's own.
+  const { symbol } = getCurrencyData(currency)
+  return symbol === regionData.symbol ? currency : symbol
 }
 
 /** Formats an amount as written in `region`, without rounding: "Bs 15,50", "$ 35.000". */

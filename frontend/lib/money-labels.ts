@@ -67,7 +67,7 @@ const MIL_CURRENCIES =
 
 export const MULTIPLIER_WORDS = Object.keys(MULTIPLIER_EXPONENTS)
 
-/** Whether `text` names `currency`, ignoring case, dots and spaces. */
+/** Whether `text` names `currency`, ignoring case, spaces and the "." or ".-" of an abbreviation. */
 export function isCurrencyLabel(text: string, currency: string): boolean {
   const { symbol, localSymbols } = getCurrencyData(currency)
   const labels = [currency, symbol, ...localSymbols, ...(INFORMAL_LABELS[currency] ?? [])]
@@ -84,5 +84,5 @@ export function getMultiplierExponent(word: string, currency: string): number | 
 }
 
 function getLabelKey(label: string): string {
-  return normalizeNumericText(label).replace(/[. ]/g, "")
+  return normalizeNumericText(label).replace(/\.-?| /g, "")
 }

@@ -15,14 +15,17 @@ export const MAX_PRICE_MAJOR = 1_000_000
 const MAX_INPUT_LENGTH = 100
 
 /** A label, then a number. A dot right after a letter or slash is the label's: "Bs.25", "S/.25". */
-const PRICE = /^((?:[\p{L}\p{M}/]\.|[^\d.,]|\.(?= ))*)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/u
-const MULTIPLIER = new RegExp(`^(?:${MULTIPLIER_WORDS.join("|")})(?= |$)`)
+const PRICE = /^((?:[\p{L}\p{M}/]\.(?! )|[^\d.,]|\.(?= ))*)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/u
+const MULTIPLIER = new RegExp(`^(${MULTIPLIER_WORDS.join("|")})\\.?(?= |$)`)
 
 /** An ending that means "no cents": "25,", "25.-", "500/=". */
 const NO_CENTS_MARK = /^(?:[.,/][-=]|[.,])|[.,/][-=]$/
 
-const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/
-const INDIAN_GROUPED_INTEGER = /^[1-9]\d?(?:,\d{2})+,\d{3}$/
+const GROUPED_INTEGER_PATTERNS = [
+  /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/, // 1.250.000
+  /^[1-9]\d?(?:,\d{2})+,\d{3}$/, // 12,50,000 in India
+  /^[1-9]\d{0,2}'\d{3}[.,]\d{3}$/, // 1'250.000 in Colombia
+]
 
 /** Returns the ISO 4217 exponent of `currency`: 2 when 100 minor units make a major unit. */
 export function getMinorUnitDigits(currency: string): number {
@@ -66,7 +69,7 @@ function splitPrice(text: string, currency: string): PriceParts | null {
   const labels = [prefix, suffix.replace(MULTIPLIER, "")].filter((label) => label !== "")
   if (!labels.every((label) => isCurrencyLabel(label, currency))) return null
 
-  const multiplier = MULTIPLIER.exec(suffix)?.[0]
+  const multiplier = MULTIPLIER.exec(suffix)?.[1]
   const exponent = multiplier ? getMultiplierExponent(multiplier, currency) : 0
   return exponent === null ? null : { numberText, exponent }
 }
@@ -91,5 +94,5 @@ function splitAtDecimalSeparator(numberText: string): Decimal | null {
 }
 
 function isGroupedInteger(text: string): boolean {
-  return GROUPED_INTEGER.test(text) || INDIAN_GROUPED_INTEGER.test(text)
+  return GROUPED_INTEGER_PATTERNS.some((pattern) => pattern.test(text))
 }

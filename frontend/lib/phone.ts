@@ -15,10 +15,13 @@ export type PhoneError = "invalid" | "region_required"
 const MAX_MESSAGE_LENGTH = 300
 
 const WHATSAPP_LINK =
-  /\b(?:wa\.me\/|whatsapp(?:\.com\/|:\/\/)send\/?\?(?:[^ ?]*&)?phone=)(?:\+|%2b)?(\d+)(?![\w%-])/
+  /\b(?:wa\.me\/|whatsapp(?:\.com\/|:\/\/)send\/?\?(?:[^ ?]*&)?phone=)(?:\+|%2b)?(\d+)(?:[/?&]\S*)?(?![\w%-])/
 
 /** One number that stands apart from any words, so the digits of a handle never match. */
 const NUMBER_IN_MESSAGE = /^(?:[^\d+]*[ :])?([(+\d][\d ().+-]*\d)[.,!?)]*(?: \D*)?$/
+
+/** In "0812 3456 7890 2 pcs" the 2 may be a quantity, yet the number is valid with or without it. */
+const TRAILING_QUANTITY = / \d{1,2} \p{L}/u
 
 /**
  * Parses a typed or pasted phone number into E.164, or null for a blank. Local numbers are read
@@ -55,15 +58,15 @@ export function getCallingCode(region: string | null): string | null {
 
 /** Returns the only number in `text` as space-separated digit groups, "+" first if international. */
 function extractNumberText(text: string): string | null {
-  const linkDigits = WHATSAPP_LINK.exec(text)?.[1]
-  if (linkDigits) return `+${linkDigits}`
-  if (text.length > MAX_MESSAGE_LENGTH) return null
-
   const message = text
+    // A link's digits are international. The comma keeps any later digits apart from them.
+    .replace(WHATSAPP_LINK, " +$1,")
     // Emoji, quotes and WhatsApp's bold marks separate a number from words as a space does.
     .replace(/[\p{So}\p{Sk}*"“”]/gu, " ")
     // The letter O typed for the trunk prefix 0.
     .replace(/^o(?=\d{2,4}[ -]\d)/, "0")
+  if (message.length > MAX_MESSAGE_LENGTH || TRAILING_QUANTITY.test(message)) return null
+
   const numberText = NUMBER_IN_MESSAGE.exec(message)?.[1]
   if (!numberText) return null
 
@@ -81,6 +84,9 @@ function canonicalizeMobileNumber(e164: string, numberText: string): string {
 
   // Argentines omit the 9 that marks a mobile, and WhatsApp needs it.
   if (e164.startsWith("+54")) return e164.replace(/^\+54([1-3]\d{9})$/, "+549$1")
+
+  // Benin prefixed every eight-digit number with 01.
+  if (/^\+229\d{8}$/.test(e164)) return e164.replace("+229", "+22901")
 
   // WhatsApp shows older Brazilian accounts without the ninth digit. Their layout, two groups of
   // four or an unbroken international number, distinguishes them from a number typed a digit short.

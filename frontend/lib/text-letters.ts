@@ -21,6 +21,8 @@ const BASE_LETTERS: Record<string, string> = {
   ð: "d",
   ɗ: "d",
   ɛ: "e",
+  // Small-capital name generators borrow this Cyrillic letter for F.
+  ғ: "f",
   ı: "i",
   ƙ: "k",
   ł: "l",
