@@ -1,0 +1,3 @@
+export function toTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString()
+}
