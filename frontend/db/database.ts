@@ -1,0 +1,67 @@
+import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core"
+import { drizzle } from "drizzle-orm/sqlite-proxy"
+
+import type { SqliteConnection } from "@/services/services"
+
+import { migrateDatabase } from "./migrate"
+import migrations from "./migrations.generated.json"
+
+export type Transaction = BaseSQLiteDatabase<"async", unknown>
+
+type Task<Value> = (tx: Transaction) => Promise<Value>
+
+/**
+ * Runs tasks one at a time, because overlapping transactions on one connection roll each other back.
+ * The queue is not reentrant: a task passes its `tx` down instead of calling `read` or `write`.
+ */
+export type Database = {
+  read<Value>(task: Task<Value>): Promise<Value>
+  /** Commits everything that `task` writes, or nothing if it rejects. */
+  write<Value>(task: Task<Value>): Promise<Value>
+  /** Closes the connection after the queued tasks. Later tasks reject. */
+  close(): Promise<void>
+}
+
+/** Takes ownership of `connection`, and closes it if the file cannot be migrated. */
+export async function createDatabase(connection: SqliteConnection): Promise<Database> {
+  const db = drizzle(
+    async (statement, parameters) => ({ rows: await connection.execute(statement, parameters) }),
+    { casing: "snake_case" },
+  )
+
+  try {
+    await connection.execute("PRAGMA journal_mode = WAL", [])
+    await connection.execute("PRAGMA synchronous = FULL", [])
+    await migrateDatabase(db, migrations)
+  } catch (error) {
+    await connection.close()
+    throw error
+  }
+
+  let queueTail: Promise<unknown> = Promise.resolve()
+  let isClosed = false
+
+  function enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
+    if (isClosed) return Promise.reject(new Error("The database is closed"))
+    const result = queueTail.then(task)
+    queueTail = Promise.allSettled([result])
+    return result
+  }
+
+  return {
+    read: (task) => enqueueTask(() => task(db)),
+    write: (task) => enqueueTask(() => db.transaction(task)),
+    close() {
+      const result = enqueueTask(() => connection.close())
+      isClosed = true
+      return result
+    },
+  }
+}
+
+/** For one-row tables, aggregates and lookups whose row must exist. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows
+  if (row === undefined || rows.length > 1) throw new Error(`Expected 1 row, got ${rows.length}`)
+  return row
+}

@@ -1,0 +1,33 @@
+import { and, eq, inArray, sql } from "drizzle-orm"
+
+import type { Transaction } from "./database"
+import { outbox, type OutboxRecordType } from "./schema"
+
+/** The `recordId` of the settings and of the QR image. */
+export const SINGLETON_RECORD_ID = ""
+
+/** Queuing a record again increases its revision and clears its failure mark. */
+export async function enqueueRecords(
+  tx: Transaction,
+  recordType: OutboxRecordType,
+  recordIds: string[],
+): Promise<void> {
+  if (recordIds.length === 0) return
+  await tx
+    .insert(outbox)
+    .values(recordIds.map((recordId) => ({ recordType, recordId })))
+    .onConflictDoUpdate({
+      target: [outbox.recordType, outbox.recordId],
+      set: { revision: sql`${outbox.revision} + 1`, failureReason: null, failureField: null },
+    })
+}
+
+export async function dequeueRecords(
+  tx: Transaction,
+  recordType: OutboxRecordType,
+  recordIds: string[],
+): Promise<void> {
+  await tx
+    .delete(outbox)
+    .where(and(eq(outbox.recordType, recordType), inArray(outbox.recordId, recordIds)))
+}

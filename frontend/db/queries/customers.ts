@@ -1,0 +1,114 @@
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  ne,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm"
+
+import { customerColumns } from "@/db/columns"
+import { getOnlyRow, type Transaction } from "@/db/database"
+import { customers, orders } from "@/db/schema"
+import type { Customer } from "@/lib/records"
+import { getNameKey, getSearchKey } from "@/lib/text"
+
+import { isPendingOrder, selectOrders, type StoredOrder } from "./orders"
+
+export type CustomerSummary = Pick<Customer, "id" | "name" | "phone"> & {
+  pendingCount: number
+  paidCount: number
+  neverPaidCount: number
+}
+
+/** Cancelled after its timer ran out. A waitlisted order has no timer: its two times are equal. */
+const isNeverPaidOrder = and(
+  eq(orders.status, "cancelled"),
+  gte(orders.cancelledAt, orders.deadlineAt),
+  gt(orders.deadlineAt, orders.reservedAt),
+)
+
+/** Matches the orders of a customer and of every spelling that was merged into it. */
+export function isOrderOf(canonicalId: SQLWrapper | string): SQL {
+  return inArray(
+    orders.customerId,
+    sql`(select id from customers as spellings where canonical_id = ${canonicalId})`,
+  )
+}
+
+export async function getCustomer(tx: Transaction, customerId: string): Promise<Customer> {
+  return getOnlyRow(
+    await tx.select(customerColumns).from(customers).where(eq(customers.id, customerId)),
+  )
+}
+
+/** Returns the customer that a typed `name` stands for, following merges. */
+export async function findCustomerByName(tx: Transaction, name: string): Promise<Customer | null> {
+  const canonicalIds = tx
+    .select({ id: customers.canonicalId })
+    .from(customers)
+    .where(eq(customers.nameKey, getNameKey(name)))
+  const [customer] = await tx
+    .select(customerColumns)
+    .from(customers)
+    .where(inArray(customers.id, canonicalIds))
+    .orderBy(desc(customers.lastUsedAt))
+  return customer ?? null
+}
+
+/** Most recent first. */
+export function listCustomerSummaries(
+  tx: Transaction,
+  customerIds: string[] | SQLWrapper,
+): Promise<CustomerSummary[]> {
+  const countOrders = (condition: SQL | undefined) =>
+    tx.$count(orders, and(isOrderOf(customers.id), condition))
+  return tx
+    .select({
+      id: customers.id,
+      name: customers.name,
+      phone: customers.phone,
+      pendingCount: countOrders(isPendingOrder),
+      paidCount: countOrders(eq(orders.status, "paid")),
+      neverPaidCount: countOrders(isNeverPaidOrder),
+    })
+    .from(customers)
+    .where(inArray(customers.id, customerIds))
+    .orderBy(desc(customers.lastUsedAt))
+}
+
+/** Returns the most recent customers with a spelling that contains `query`, which may be empty. */
+export function searchCustomers(
+  tx: Transaction,
+  query: string,
+  limit: number,
+): Promise<CustomerSummary[]> {
+  const searchKey = getSearchKey(query).replace(/^@$/, "")
+  const matchingIds = tx
+    .selectDistinct({ id: customers.canonicalId })
+    .from(customers)
+    .where(sql`instr(${customers.searchKey}, ${searchKey}) > 0`)
+    .orderBy(desc(customers.lastUsedAt))
+    .limit(limit)
+  return listCustomerSummaries(tx, matchingIds)
+}
+
+export async function countCustomers(tx: Transaction): Promise<number> {
+  const isMergedAway = and(gt(customers.mergedIntoId, ""), ne(customers.canonicalId, customers.id))
+  return (await tx.$count(customers)) - (await tx.$count(customers, isMergedAway))
+}
+
+/** Returns the customer's pending and waitlisted orders, by claim time. */
+export function listCustomerOpenOrders(
+  tx: Transaction,
+  customerId: string,
+): Promise<StoredOrder[]> {
+  return selectOrders(tx)
+    .where(and(isOrderOf(customerId), inArray(orders.status, ["pending", "waitlisted"])))
+    .orderBy(asc(orders.reservedAt), asc(orders.rowId))
+}

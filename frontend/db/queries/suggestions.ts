@@ -1,0 +1,73 @@
+import { and, desc, eq, inArray } from "drizzle-orm"
+
+import type { Transaction } from "@/db/database"
+import { orders } from "@/db/schema"
+import { getNextItemCode } from "@/lib/item-code"
+import { getDescriptionKey, getItemCodeKey } from "@/lib/text"
+
+import { selectOrders, type StoredOrder } from "./orders"
+
+export type ItemSuggestions = {
+  nextItemCode: string | null
+  /** Ascending, so that a price keeps its position from one claim to the next. */
+  recentPricesMinor: number[]
+}
+
+const RECENT_ORDER_COUNT = 30
+const RECENT_PRICE_COUNT = 6
+
+export async function getItemSuggestions(
+  tx: Transaction,
+  sessionId: string,
+): Promise<ItemSuggestions> {
+  const recentOrders = await tx
+    .select({ itemCode: orders.itemCode, priceMinor: orders.priceMinor })
+    .from(orders)
+    .where(eq(orders.sessionId, sessionId))
+    .orderBy(desc(orders.reservedAt), desc(orders.rowId))
+    .limit(RECENT_ORDER_COUNT)
+
+  const candidateCodes = recentOrders.flatMap(
+    ({ itemCode }) => getNextItemCode(itemCode ?? "") ?? [],
+  )
+  const distinctPrices = [...new Set(recentOrders.map((order) => order.priceMinor))]
+  return {
+    nextItemCode: await findUnusedItemCode(tx, sessionId, candidateCodes),
+    recentPricesMinor: distinctPrices.slice(0, RECENT_PRICE_COUNT).sort((a, b) => a - b),
+  }
+}
+
+async function findUnusedItemCode(
+  tx: Transaction,
+  sessionId: string,
+  itemCodes: string[],
+): Promise<string | null> {
+  for (const itemCode of itemCodes) {
+    const hasCode = and(
+      eq(orders.sessionId, sessionId),
+      eq(orders.itemCodeKey, getItemCodeKey(itemCode)),
+    )
+    if ((await tx.$count(orders, hasCode)) === 0) return itemCode
+  }
+  return null
+}
+
+/** Returns the session's latest pending or paid order, with `description` unless that is blank. */
+export async function findLatestHolder(
+  tx: Transaction,
+  sessionId: string,
+  description: string,
+): Promise<StoredOrder | null> {
+  const descriptionKey = getDescriptionKey(description)
+  const [order] = await selectOrders(tx)
+    .where(
+      and(
+        eq(orders.sessionId, sessionId),
+        inArray(orders.status, ["pending", "paid"]),
+        descriptionKey === "" ? undefined : eq(orders.descriptionKey, descriptionKey),
+      ),
+    )
+    .orderBy(desc(orders.reservedAt), desc(orders.rowId))
+    .limit(1)
+  return order ?? null
+}
