@@ -1,0 +1,47 @@
+import type { Transaction } from "@/db/database"
+import { qrImage, settings } from "@/db/schema"
+import { getQrImage, getSettings, saveQrImage } from "@/db/singletons"
+
+import { listSendableRows } from "./outbox-batch"
+import { acknowledgeRows, type SentRow } from "./outbox-results"
+import { isSingletonQueued } from "./server-records"
+
+/** A null `pngBase64` removes the server's image. */
+export type QrUpload = { row: SentRow; pngBase64: string | null }
+
+/** A null `hash` means that the server has no image. */
+export type QrDownload = { hash: string | null }
+
+export async function findQrUpload(tx: Transaction): Promise<QrUpload | null> {
+  const [row] = await listSendableRows(tx, "qrImage", 1)
+  return row ? { row, pngBase64: (await getQrImage(tx)).pngBase64 } : null
+}
+
+/** The server's hash is ignored while a local change is queued, so an old image never returns. */
+export async function findQrDownload(tx: Transaction): Promise<QrDownload | null> {
+  const { qrImageHash } = await getSettings(tx)
+  const [stored] = await tx.select({ hash: qrImage.hash }).from(qrImage)
+  if (stored?.hash === qrImageHash || (await isSingletonQueued(tx, "qrImage"))) return null
+  return { hash: qrImageHash }
+}
+
+export async function acknowledgeQrUpload(
+  tx: Transaction,
+  row: SentRow,
+  hash: string | null,
+): Promise<void> {
+  await acknowledgeRows(tx, [row])
+  await tx.update(settings).set({ qrImageHash: hash })
+  if (!(await isSingletonQueued(tx, "qrImage"))) await saveQrImage(tx, { hash })
+}
+
+export async function saveQrDownload(
+  tx: Transaction,
+  download: QrDownload,
+  pngBase64: string | null,
+): Promise<void> {
+  if (await isSingletonQueued(tx, "qrImage")) return
+  const hash = pngBase64 === null ? null : download.hash
+  await tx.update(settings).set({ qrImageHash: hash })
+  await saveQrImage(tx, { pngBase64, hash })
+}

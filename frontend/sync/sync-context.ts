@@ -1,0 +1,13 @@
+import type { Database } from "@/db/database"
+import type { AuthSession } from "@/services/api/auth-session"
+import type { Gateway } from "@/services/api/gateway"
+
+/** What the steps of a sync run share. Its database and requests reject once the loop stops. */
+export type SyncContext = {
+  database: Pick<Database, "read" | "write">
+  gateway: Gateway
+  authorizeRequest: AuthSession["authorizeRequest"]
+  getNow(): number
+  /** Call after a commit that changed records, the QR image or the outbox. */
+  reportChange(): void
+}
