@@ -12,6 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from dev.app import DevSettings, create_dev_app
 from dev.database import create_database, migrate_database
 from dev.seed import DEMO_EMAIL, DEMO_PASSWORD, seed_demo_seller
+from dibsbook.clock import get_utc_now
 
 
 def load_settings() -> DevSettings:
@@ -41,7 +42,7 @@ def main() -> None:
 
     settings = load_settings()
     prepare_database(str(settings.database_url))
-    if seed_demo_seller(settings):
+    if seed_demo_seller(settings, get_utc_now()):
         print(f"Demo login: {DEMO_EMAIL}, password {DEMO_PASSWORD}", flush=True)
 
     logging.basicConfig(level=logging.INFO, format="%(message)s")

@@ -15,7 +15,6 @@ from dibsbook.sync.records import (
     OrderEventType,
     OrderRecord,
     SessionRecord,
-    SettingsRecord,
 )
 from dibsbook.sync.schemas import SyncChanges
 
@@ -57,15 +56,6 @@ def build_demo_changes(now: datetime) -> SyncChanges:
         )
         for name, last_used_at in last_used_times.items()
     ]
-    changes.settings = _build_record(
-        SettingsRecord,
-        changes.sessions[0].started_at,
-        currency="USD",
-        default_window_min=WINDOW_MINUTES,
-        message_template=None,
-        notifications_on=True,
-        phone_region="US",
-    )
     return changes
 
 

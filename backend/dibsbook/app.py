@@ -19,6 +19,7 @@ from dibsbook.mail import Mailer
 from dibsbook.middleware.body_limit import BodyLimitMiddleware
 from dibsbook.middleware.request_log import RequestLogMiddleware, count_statement
 from dibsbook.sync.change_feed import ChangeFeed
+from dibsbook.sync.push_batcher import PushBatcher
 from dibsbook.sync.schemas import MAX_PUSH_BYTES
 
 
@@ -45,6 +46,7 @@ def create_app(
     app.state.resources = Resources(
         settings=settings,
         database=database,
+        push_batcher=PushBatcher(database),
         token_codec=TokenCodec(settings.jwt_secret.get_secret_value()),
         hasher=SecretHasher(settings.bcrypt_rounds),
         image_thread_limiter=CapacityLimiter(1),

@@ -18,7 +18,14 @@ DatabaseUrl = Annotated[
 ]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
-PLACEHOLDER_MARKERS = ("changeme", "change-me", "change_me", "changethis", "example", "insecure")
+PLACEHOLDER_MARKERS = (
+    "changeme",
+    "change-me",
+    "change_me",
+    "changethis",
+    "placeholder",
+    "insecure",
+)
 MIN_DISTINCT_SECRET_CHARACTERS = 8
 
 

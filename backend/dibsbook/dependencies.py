@@ -13,6 +13,7 @@ from dibsbook.config import ApiSettings
 from dibsbook.database import Database
 from dibsbook.mail import Mailer
 from dibsbook.sync.change_feed import ChangeFeed
+from dibsbook.sync.push_batcher import PushBatcher
 
 
 @dataclass(frozen=True)
@@ -21,6 +22,7 @@ class Resources:
 
     settings: ApiSettings
     database: Database
+    push_batcher: PushBatcher
     token_codec: TokenCodec
     hasher: SecretHasher
     image_thread_limiter: CapacityLimiter

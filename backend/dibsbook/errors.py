@@ -139,14 +139,15 @@ class DatabaseUnavailableError(DibsbookError):
     default_message = "The database is unavailable."
 
 
-GENERAL_ERRORS = (HttpsRequiredError, InternalError, DatabaseUnavailableError)
-BODY_ERRORS = (RequestTooLargeError, InvalidRequestError)
+GENERAL_ERRORS = [HttpsRequiredError, InternalError, DatabaseUnavailableError]
+BODY_ERRORS = [RequestTooLargeError, InvalidRequestError]
 
 
 def describe_errors(*errors: type[DibsbookError]) -> dict[int | str, dict[str, Any]]:
     """Return the OpenAPI `responses` for `errors` and for those that any route can raise."""
     descriptions: dict[int, list[str]] = defaultdict(list)
-    for error in (*errors, *GENERAL_ERRORS):
+    all_errors: list[type[DibsbookError]] = [*errors, *GENERAL_ERRORS]
+    for error in all_errors:
         descriptions[error.status_code].append(f"`{error.code}`: {error.default_message}")
     return {
         status_code: {"model": ErrorResponse, "description": " ".join(descriptions[status_code])}

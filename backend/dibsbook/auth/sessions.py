@@ -1,9 +1,10 @@
 """Creating, checking and revoking AuthSession rows."""
 
+from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import uuid4
 
-from sqlalchemy import Connection, bindparam, delete, select
+from sqlalchemy import Connection, Executable, bindparam, delete, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -20,31 +21,53 @@ class SellerSequences(NamedTuple):
 
 
 # A subquery, unlike a join, is not locked by FOR UPDATE, so it cannot deadlock with a revocation.
-SELECT_SELLER = select(
+SELECT_SELLERS = select(
+    Seller.id,
     Seller.sequence,
     Seller.settings_sequence,
-    select(AuthSession.seller_id)
-    .where(AuthSession.id == bindparam("auth_session_id"))
-    .label("auth_session_seller_id"),
-).where(Seller.id == bindparam("seller_id"), Seller.email.is_not(None))
-LOCK_SELLER = SELECT_SELLER.with_for_update()
+    select(AuthSession.id)
+    .where(AuthSession.seller_id == Seller.id, AuthSession.id.in_(bindparam("auth_session_ids")))
+    .scalar_subquery(),
+).where(Seller.id.in_(bindparam("seller_ids")), Seller.email.is_not(None))
+LOCK_SELLERS = SELECT_SELLERS.with_for_update()
+LOCK_AVAILABLE_SELLERS = SELECT_SELLERS.with_for_update(skip_locked=True)
 
 
 def authenticate_seller(
     connection: Connection, claims: Claims, *, lock: bool = False
 ) -> SellerSequences:
-    """The revocation check of every bearer route and WebSocket.
+    """Raise InvalidTokenError if `claims` are revoked.
 
     With `lock`, the seller's row stays locked until the transaction ends, which serializes all
     writes to one account.
     """
-    row = connection.execute(
-        LOCK_SELLER if lock else SELECT_SELLER,
-        {"seller_id": claims.seller_id, "auth_session_id": claims.auth_session_id},
-    ).first()
-    if row is None or row.auth_session_seller_id != claims.seller_id:
+    sellers = _find_authenticated(connection, LOCK_SELLERS if lock else SELECT_SELLERS, [claims])
+    if claims.seller_id not in sellers:
         raise InvalidTokenError
-    return SellerSequences(row.sequence, row.settings_sequence)
+    return sellers[claims.seller_id]
+
+
+def lock_available_sellers(
+    connection: Connection, all_claims: Sequence[Claims]
+) -> dict[str, SellerSequences]:
+    """Lock distinct sellers without waiting. A revoked or already locked one is left out."""
+    return _find_authenticated(connection, LOCK_AVAILABLE_SELLERS, all_claims)
+
+
+def _find_authenticated(
+    connection: Connection, statement: Executable, all_claims: Sequence[Claims]
+) -> dict[str, SellerSequences]:
+    """The revocation check behind every bearer route and WebSocket."""
+    parameters = {
+        "seller_ids": [claims.seller_id for claims in all_claims],
+        "auth_session_ids": [claims.auth_session_id for claims in all_claims],
+    }
+    rows = connection.execute(statement, parameters)
+    return {
+        seller_id: SellerSequences(latest_sequence, settings_sequence)
+        for seller_id, latest_sequence, settings_sequence, auth_session_id in rows
+        if auth_session_id is not None
+    }
 
 
 def find_seller(session: Session, email: str) -> Seller | None:

@@ -30,7 +30,7 @@ class Claims:
 
 class TokenCodec:
     def __init__(self, secret: str) -> None:
-        self._secret = secret
+        self._key = jwt.Key.load(secret, ALGORITHM)
 
     def issue_tokens(self, seller_id: str, auth_session_id: str, generation: int) -> TokenPair:
         now = get_utc_now()
@@ -38,7 +38,7 @@ class TokenCodec:
 
         def encode_token(role: TokenRole, lifetime: timedelta) -> str:
             role_payload = {**payload, "aud": role, "exp": now + lifetime}
-            return jwt.encode(role_payload, self._secret, ALGORITHM)
+            return jwt.encode(role_payload, self._key, ALGORITHM)
 
         return TokenPair(
             access_token=encode_token("access", ACCESS_TOKEN_LIFETIME),
@@ -49,7 +49,7 @@ class TokenCodec:
         try:
             payload = jwt.decode(
                 token,
-                self._secret,
+                self._key,
                 [ALGORITHM],
                 audience=role,
                 options={"verify_exp": not allow_expired, "require": ["sub", "sid", "gen", "exp"]},

@@ -72,13 +72,10 @@ class Customer(SyncedModel):
 
 class Order(SyncedModel):
     __tablename__ = "orders"
-    __table_args__ = (
-        ForeignKeyConstraint(["seller_id", "session_id"], [LiveSession.seller_id, LiveSession.id]),
-        ForeignKeyConstraint(["seller_id", "customer_id"], [Customer.seller_id, Customer.id]),
-        Index(None, "seller_id", "sequence"),
-        TABLE_OPTIONS,
-    )
+    __table_args__ = (Index(None, "seller_id", "sequence"), TABLE_OPTIONS)
 
+    # A push checks these two parents under the seller's lock, and only an erasure deletes one.
+    # Foreign keys would slow every insert with two indexes that no query reads.
     session_id: Mapped[str] = mapped_column(UUID_STRING)
     customer_id: Mapped[str] = mapped_column(UUID_STRING)
     customer_name: Mapped[str] = mapped_column(String(fields.MAX_NAME_LENGTH))

@@ -20,12 +20,8 @@ SYNC_ERRORS[InvalidRecordsError.status_code]["model"] = InvalidRecordsResponse |
 @router.post("", response_model=SyncResponse, responses=SYNC_ERRORS)
 async def sync_records(body: SyncRequest, claims: ClaimsDep, resources: ResourcesDep) -> Response:
     """Merge the pushed records, then return them with one page of changes after the cursor."""
-    result = await resources.database.run_with_connection(
-        service.sync_records, claims, body, resources.settings.sync_epoch
-    )
-    if result.has_changed:
-        resources.change_feed.publish(claims.seller_id)
-    return Response(result.response_json, media_type="application/json")
+    response_json = await service.sync_records(resources, claims, body)
+    return Response(response_json, media_type="application/json")
 
 
 @router.websocket("/updates")

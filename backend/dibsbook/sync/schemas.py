@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from enum import StrEnum, auto
 from typing import Literal
 
@@ -19,6 +20,10 @@ MAX_PUSH_BYTES = 2 * 1024 * 1024
 MAX_PUSH_RECORDS = 1000
 
 
+def count_records(values: Iterable[object]) -> int:
+    return sum(len(value) if isinstance(value, list) else 1 for value in values if value)
+
+
 class SyncChanges(Schema, validate_by_name=False):
     settings: SettingsRecord | None = None
     sessions: list[SessionRecord] = Field(default_factory=list)
@@ -32,8 +37,8 @@ class SyncChanges(Schema, validate_by_name=False):
     def check_record_count(cls, changes: object) -> object:
         """Refuse an oversized push before any time is spent on validating its records."""
         if isinstance(changes, dict):
-            values = filter(None, (changes.get(field.alias) for field in cls.model_fields.values()))
-            record_count = sum(len(value) if isinstance(value, list) else 1 for value in values)
+            fields = cls.model_fields.values()
+            record_count = count_records(changes.get(field.alias) for field in fields)
             if record_count > MAX_PUSH_RECORDS:
                 raise RequestTooLargeError(
                     f"changes must hold at most {MAX_PUSH_RECORDS} records, got {record_count}."
@@ -41,8 +46,8 @@ class SyncChanges(Schema, validate_by_name=False):
         return changes
 
     @property
-    def is_empty(self) -> bool:
-        return not any(vars(self).values())
+    def record_count(self) -> int:
+        return count_records(vars(self).values())
 
 
 class SyncRequest(Schema):

@@ -1,83 +1,73 @@
 from collections.abc import Mapping
-from typing import NamedTuple
 
 import orjson
-from sqlalchemy import Connection
 
 from dibsbook.auth.sessions import authenticate_seller
 from dibsbook.auth.tokens import Claims
 from dibsbook.clock import format_timestamp, get_utc_now
+from dibsbook.dependencies import Resources
 from dibsbook.schemas import Schema
-from dibsbook.sync.cursor import decode_cursor, encode_cursor
-from dibsbook.sync.merge import RecordSet, merge_changes
-from dibsbook.sync.reads import Documents, load_page, load_related_records, load_settings
-from dibsbook.sync.schemas import SyncChanges, SyncRequest
-from dibsbook.sync.validation import check_references
-from dibsbook.sync.writes import save_changes
+from dibsbook.sync.cursor import check_cursor_position, decode_cursor, encode_cursor
+from dibsbook.sync.merge import RecordSet
+from dibsbook.sync.push import Push, PushResult
+from dibsbook.sync.reads import Page, load_page
+from dibsbook.sync.schemas import SyncRequest
 
 # A page spans this many sequences. It holds fewer records when some have changed again since.
 PAGE_SIZE = 2000
 
 
-class SyncResult(NamedTuple):
-    response_json: bytes
-    has_changed: bool
+async def sync_records(resources: Resources, claims: Claims, request: SyncRequest) -> bytes:
+    """Push, then pull. Return the SyncResponse as JSON."""
+    epoch = resources.settings.sync_epoch
+    cursor_sequence = decode_cursor(request.cursor, epoch)
+    result = await _push_changes(resources, Push(claims, cursor_sequence, request.changes))
+    previous_sequences = result.previous_sequences
 
-
-def sync_records(
-    connection: Connection, claims: Claims, request: SyncRequest, epoch: int
-) -> SyncResult:
-    """Apply one sync request and return its SyncResponse, serialized."""
-    seller_id = claims.seller_id
-    is_push = not request.changes.is_empty
-    sequences = authenticate_seller(connection, claims, lock=is_push)
-    cursor_sequence = decode_cursor(request.cursor, epoch, sequences.latest)
-
-    merged, latest_sequence = RecordSet(), sequences.latest
-    if is_push:
-        merged, latest_sequence = push_changes(
-            connection, seller_id, sequences.latest, request.changes
-        )
-
-    # The page ends before this push's own sequences, whose records are already in `merged`.
-    unread_sequences = range(cursor_sequence + 1, sequences.latest + 1)
+    # The page ends before this push's own sequences, whose records are already in `result`.
+    unread_sequences = range(cursor_sequence + 1, previous_sequences.latest + 1)
     page_sequences = unread_sequences[:PAGE_SIZE]
     has_more = len(unread_sequences) > PAGE_SIZE
-    page = load_page(connection, seller_id, page_sequences)
-    if merged.settings is None and sequences.settings in page_sequences:
-        merged.settings = load_settings(connection, seller_id)
+    page = Page()
+    if page_sequences:
+        page = await resources.database.run_with_connection(
+            load_page, claims.seller_id, page_sequences, previous_sequences.settings
+        )
 
-    response = {
-        "cursor": encode_cursor(epoch, page_sequences[-1] if has_more else latest_sequence),
-        "hasMore": has_more,
-        "serverTime": format_timestamp(get_utc_now()),
-        "records": _combine_records(page, merged),
-    }
-    return SyncResult(orjson.dumps(response), has_changed=latest_sequence > sequences.latest)
-
-
-def push_changes(
-    connection: Connection, seller_id: str, latest_sequence: int, changes: SyncChanges
-) -> tuple[RecordSet, int]:
-    """Merge and store `changes` for a locked seller. Return the result and the new sequence."""
-    stored = load_related_records(connection, seller_id, changes)
-    merged = merge_changes(stored, changes)
-    check_references(stored, merged)
-    return merged, save_changes(connection, seller_id, latest_sequence, stored, merged)
+    next_cursor_sequence = page_sequences[-1] if has_more else result.latest_sequence
+    return orjson.dumps(
+        {
+            "cursor": encode_cursor(epoch, next_cursor_sequence),
+            "hasMore": has_more,
+            "serverTime": format_timestamp(get_utc_now()),
+            "records": _combine_records(page, result.merged),
+        }
+    )
 
 
-def _combine_records(page: Documents, merged: RecordSet) -> dict[str, object]:
-    pulled_deleted_ids = page["deletedOrderIds"].keys()
+async def _push_changes(resources: Resources, push: Push) -> PushResult:
+    if push.changes.record_count == 0:
+        sequences = await resources.database.run_with_connection(authenticate_seller, push.claims)
+        check_cursor_position(push.cursor_sequence, sequences.latest)
+        return PushResult(sequences, sequences.latest, RecordSet())
+
+    result = await resources.push_batcher.submit_push(push)
+    if result.latest_sequence > result.previous_sequences.latest:
+        resources.change_feed.publish(push.claims.seller_id)
+    return result
+
+
+def _combine_records(page: Page, merged: RecordSet) -> dict[str, object]:
+    settings = merged.settings or page.settings
+    pulled_deleted_ids = page.documents["deletedOrderIds"].keys()
+    pushed_deleted_ids = sorted(merged.deleted_order_ids - pulled_deleted_ids)
     return {
-        "settings": merged.settings and merged.settings.model_dump(),
-        "sessions": _combine_documents(page["sessions"], merged.sessions),
-        "customers": _combine_documents(page["customers"], merged.customers),
-        "orders": _combine_documents(page["orders"], merged.orders),
-        "events": _combine_documents(page["events"], merged.events),
-        "deletedOrderIds": [
-            *pulled_deleted_ids,
-            *sorted(merged.deleted_order_ids - pulled_deleted_ids),
-        ],
+        "settings": settings and settings.model_dump(),
+        "sessions": _combine_documents(page.documents["sessions"], merged.sessions),
+        "customers": _combine_documents(page.documents["customers"], merged.customers),
+        "orders": _combine_documents(page.documents["orders"], merged.orders),
+        "events": _combine_documents(page.documents["events"], merged.events),
+        "deletedOrderIds": [*pulled_deleted_ids, *pushed_deleted_ids],
     }
 
 

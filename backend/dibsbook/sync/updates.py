@@ -69,9 +69,12 @@ async def _send_frames(websocket: WebSocket, resources: Resources, claims: Claim
             with suppress(TimeoutError):
                 async with asyncio.timeout(resources.settings.heartbeat_interval_seconds):
                     await notification.wait()
+            is_heartbeat_due = not notification.is_set()
             notification.clear()
 
             previous_sequences = sequences
             sequences = await database.run_with_connection(authenticate_seller, claims)
-            has_changed = sequences != previous_sequences
-            await websocket.send_text(CHANGED_FRAME if has_changed else HEARTBEAT_FRAME)
+            if sequences != previous_sequences:
+                await websocket.send_text(CHANGED_FRAME)
+            elif is_heartbeat_due:
+                await websocket.send_text(HEARTBEAT_FRAME)

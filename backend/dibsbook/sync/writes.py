@@ -1,9 +1,8 @@
-"""Stores merged records, with one batched statement per table that has changes."""
-
+from collections import defaultdict
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import Connection, bindparam, delete, update
+from sqlalchemy import Connection, bindparam, case, delete, update
 from sqlalchemy.dialects.mysql import Insert, insert
 
 from dibsbook.account.models import Seller
@@ -19,6 +18,8 @@ from dibsbook.sync.models import (
 )
 from dibsbook.sync.records import SettingsRecord
 
+Row = dict[str, Any]
+
 
 def _build_upsert(model: type[SyncedModel]) -> Insert:
     statement = insert(model)
@@ -27,68 +28,84 @@ def _build_upsert(model: type[SyncedModel]) -> Insert:
     )
 
 
-UPSERT_SESSIONS = _build_upsert(LiveSession)
-UPSERT_CUSTOMERS = _build_upsert(Customer)
-UPSERT_ORDERS = _build_upsert(Order)
-INSERT_EVENTS = insert(OrderEvent)
-INSERT_TOMBSTONES = insert(OrderTombstone)
+# Parents come before their children.
+WRITE_STATEMENTS: Mapping[type[SyncedModel], Insert] = {
+    LiveSession: _build_upsert(LiveSession),
+    Customer: _build_upsert(Customer),
+    Order: _build_upsert(Order),
+    OrderEvent: insert(OrderEvent),
+    OrderTombstone: insert(OrderTombstone),
+}
 DELETE_ORDERS = delete(Order).where(
     Order.seller_id == bindparam("seller_id"), Order.id.in_(bindparam("order_ids"))
 )
-UPDATE_SELLER = update(Seller).where(Seller.id == bindparam("seller_id"))
+UPDATE_SETTINGS = update(Seller).where(Seller.id == bindparam("seller_id"))
 
 
-def save_changes(
-    connection: Connection,
-    seller_id: str,
-    latest_sequence: int,
-    stored: RecordSet,
-    merged: RecordSet,
-) -> int:
-    """Store each record of `merged` that differs from `stored`, and return the last sequence used.
+class ChangeWriter:
+    """Collects the changes of locked sellers, and stores them with one statement per table."""
 
-    The caller holds the lock on the seller's row, so sequences are committed in order.
-    """
-    deleted_ids = sorted(merged.deleted_order_ids - stored.deleted_order_ids)
-    batches: list[tuple[Insert, list[dict[str, Any]]]] = [
-        (UPSERT_SESSIONS, _find_changed_rows(stored.sessions, merged.sessions)),
-        (UPSERT_CUSTOMERS, _find_changed_rows(stored.customers, merged.customers)),
-        (UPSERT_ORDERS, _find_changed_rows(stored.orders, merged.orders)),
-        (INSERT_EVENTS, _find_changed_rows(stored.events, merged.events)),
-        (INSERT_TOMBSTONES, [{"id": order_id} for order_id in deleted_ids]),
-    ]
-    sequence = latest_sequence
-    seller_values: dict[str, Any] = {}
+    def __init__(self) -> None:
+        self._rows_by_model: dict[type[SyncedModel], list[Row]] = defaultdict(list)
+        self._settings_rows: list[Row] = []
+        self._deleted_ids_by_seller: dict[str, list[str]] = {}
+        self._sequences_by_seller: dict[str, int] = {}
 
-    if merged.settings and merged.settings != stored.settings:
-        sequence += 1
-        seller_values = merged.settings.model_dump(
-            include=set(SettingsRecord.model_fields), by_alias=False
-        )
-        seller_values["settings_sequence"] = sequence
+    def add_changes(
+        self, seller_id: str, latest_sequence: int, stored: RecordSet, merged: RecordSet
+    ) -> int:
+        """Give the next sequences to what differs from `stored`, and return the last one."""
+        deleted_ids = sorted(merged.deleted_order_ids - stored.deleted_order_ids)
+        changed_rows: dict[type[SyncedModel], list[Row]] = {
+            LiveSession: _find_changed_rows(stored.sessions, merged.sessions),
+            Customer: _find_changed_rows(stored.customers, merged.customers),
+            Order: _find_changed_rows(stored.orders, merged.orders),
+            OrderEvent: _find_changed_rows(stored.events, merged.events),
+            OrderTombstone: [{"id": order_id} for order_id in deleted_ids],
+        }
+        sequence = latest_sequence
 
-    for statement, rows in batches:
-        for row in rows:
+        if merged.settings and merged.settings != stored.settings:
             sequence += 1
-            row.update(seller_id=seller_id, sequence=sequence)
-        if rows:
-            connection.execute(statement, rows)
+            row = merged.settings.model_dump(
+                include=set(SettingsRecord.model_fields), by_alias=False
+            )
+            self._settings_rows.append(
+                {**row, "seller_id": seller_id, "settings_sequence": sequence}
+            )
+        for model, rows in changed_rows.items():
+            for row in rows:
+                sequence += 1
+                self._rows_by_model[model].append(
+                    {**row, "seller_id": seller_id, "sequence": sequence}
+                )
 
-    if deleted_ids:
-        connection.execute(DELETE_ORDERS, {"seller_id": seller_id, "order_ids": deleted_ids})
-    if sequence > latest_sequence:
-        connection.execute(
-            UPDATE_SELLER, {**seller_values, "seller_id": seller_id, "sequence": sequence}
-        )
-    return sequence
+        if deleted_ids:
+            self._deleted_ids_by_seller[seller_id] = deleted_ids
+        if sequence > latest_sequence:
+            self._sequences_by_seller[seller_id] = sequence
+        return sequence
+
+    def write_changes(self, connection: Connection) -> None:
+        for model, statement in WRITE_STATEMENTS.items():
+            if rows := self._rows_by_model[model]:
+                connection.execute(statement, rows)
+        for seller_id, order_ids in self._deleted_ids_by_seller.items():
+            connection.execute(DELETE_ORDERS, {"seller_id": seller_id, "order_ids": order_ids})
+        if self._settings_rows:
+            connection.execute(UPDATE_SETTINGS, self._settings_rows)
+        if self._sequences_by_seller:
+            connection.execute(
+                update(Seller)
+                .where(Seller.id.in_(list(self._sequences_by_seller)))
+                .values(sequence=case(self._sequences_by_seller, value=Seller.id))
+            )
 
 
-def _find_changed_rows(
-    stored: Mapping[str, Schema], merged: Mapping[str, Schema]
-) -> list[dict[str, Any]]:
+def _find_changed_rows(stored: Mapping[str, Schema], merged: Mapping[str, Schema]) -> list[Row]:
     """A record's attributes have the names of its table's columns."""
     return [
-        vars(record).copy()
+        vars(record)
         for record_id, record in merged.items()
         if record_id not in stored or record != stored[record_id]
     ]

@@ -176,21 +176,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "qr_images",
-        sa.Column(
-            "seller_id",
-            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
-            nullable=False,
-        ),
-        sa.Column("png", mysql.MEDIUMBLOB(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["seller_id"], ["sellers.id"], name=op.f("fk_qr_images_sellers"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("seller_id", name=op.f("pk_qr_images")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_bin",
-    )
-    op.create_table(
         "orders",
         sa.Column(
             "seller_id",
@@ -225,16 +210,6 @@ def upgrade() -> None:
         sa.Column("message_sent_at", mysql.DATETIME(fsp=3), nullable=True),
         sa.Column("updated_at", mysql.DATETIME(fsp=3), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["seller_id", "customer_id"],
-            ["customers.seller_id", "customers.id"],
-            name=op.f("fk_orders_customers"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["seller_id", "session_id"],
-            ["live_sessions.seller_id", "live_sessions.id"],
-            name=op.f("fk_orders_live_sessions"),
-        ),
         sa.ForeignKeyConstraint(["seller_id"], ["sellers.id"], name=op.f("fk_orders_sellers")),
         sa.PrimaryKeyConstraint("seller_id", "id", name=op.f("pk_orders")),
         mysql_charset="utf8mb4",
@@ -242,6 +217,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_orders_seller_id_sequence"), "orders", ["seller_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "qr_images",
+        sa.Column(
+            "seller_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("png", mysql.MEDIUMBLOB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["sellers.id"], name=op.f("fk_qr_images_sellers"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("seller_id", name=op.f("pk_qr_images")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
     )
     op.create_table(
         "order_events",
@@ -285,8 +275,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("order_events")
-    op.drop_table("orders")
     op.drop_table("qr_images")
+    op.drop_table("orders")
     op.drop_table("order_tombstones")
     op.drop_table("live_sessions")
     op.drop_table("customers")
