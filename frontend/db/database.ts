@@ -26,6 +26,7 @@ export type Database = {
 export async function createDatabase(connection: SqliteConnection): Promise<Database> {
   const db = drizzle(
     async (statement, parameters) => ({ rows: await connection.execute(statement, parameters) }),
+    undefined,
     { casing: "snake_case" },
   )
 

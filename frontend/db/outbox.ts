@@ -31,3 +31,16 @@ export async function dequeueRecords(
     .delete(outbox)
     .where(and(eq(outbox.recordType, recordType), inArray(outbox.recordId, recordIds)))
 }
+
+export async function isQueued(
+  tx: Transaction,
+  recordType: OutboxRecordType,
+  recordId: string,
+): Promise<boolean> {
+  return (
+    (await tx.$count(
+      outbox,
+      and(eq(outbox.recordType, recordType), eq(outbox.recordId, recordId)),
+    )) > 0
+  )
+}

@@ -5,12 +5,15 @@ export type AlertOrder = {
   deadlineAt: string
 }
 
-export type PlannedAlert<Order> = {
+export type AlertContent<Order> =
+  { kind: "warning" | "late"; order: Order } | { kind: "summary"; orderCount: number }
+
+export type PlannedAlert<Order> = AlertContent<Order> & {
   /** The order's id, which its warning and its late alert share, or `summary-<index>`. */
   id: string
   /** Epoch milliseconds. */
   at: number
-} & ({ kind: "warning" | "late"; order: Order } | { kind: "summary"; orderCount: number })
+}
 
 /** iOS keeps only 64 pending notifications. */
 export const MAX_SCHEDULED_ALERTS = 60
@@ -20,6 +23,12 @@ const WARNING_LEAD_MS = WARNING_LEAD_MINUTES * 60_000
 
 /** The part of `MAX_SCHEDULED_ALERTS` that covers the later deadlines when not all alerts fit. */
 const MAX_SUMMARY_COUNT = 20
+
+const SUMMARY_ID_PREFIX = "summary-"
+
+export function isSummaryAlertId(id: string): boolean {
+  return id.startsWith(SUMMARY_ID_PREFIX)
+}
 
 /**
  * Returns the future alerts of `pendingOrders`, soonest first. When they exceed the limit, later
@@ -65,7 +74,14 @@ function mergeLateAlerts<Order>(
 ): PlannedAlert<Order>[] {
   if (group.length <= 1) return group
   const lastDeadline = Math.max(...group.map((alert) => alert.at))
-  return [{ id: `summary-${index}`, at: lastDeadline, kind: "summary", orderCount: group.length }]
+  return [
+    {
+      id: `${SUMMARY_ID_PREFIX}${index}`,
+      at: lastDeadline,
+      kind: "summary",
+      orderCount: group.length,
+    },
+  ]
 }
 
 /** Splits `items` into `groupCount` consecutive groups whose sizes differ by at most one. */

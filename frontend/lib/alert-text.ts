@@ -1,7 +1,7 @@
 import type { Translate } from "@/locales"
 import type { AlertText } from "@/services/services"
 
-import { WARNING_LEAD_MINUTES, type PlannedAlert } from "./alert-plan"
+import { WARNING_LEAD_MINUTES, type AlertContent } from "./alert-plan"
 import { formatMoney } from "./money-format"
 import type { PricedOrder } from "./records"
 
@@ -11,7 +11,7 @@ type AlertSubject = Pick<
 >
 
 export function getAlertText(
-  alert: PlannedAlert<AlertSubject>,
+  alert: AlertContent<AlertSubject>,
   translate: Translate,
   region: string | null,
 ): AlertText {

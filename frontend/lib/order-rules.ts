@@ -92,3 +92,8 @@ export function getItemLabel(order: Pick<Order, "itemCode" | "itemDescription">)
     ? `${itemCode} ${itemDescription}`
     : itemDescription
 }
+
+/** Rounds down, so that 100 means that nothing is pending. */
+export function getCollectedPercent(paidMinor: number, pendingMinor: number): number {
+  return paidMinor === 0 ? 0 : Math.floor((100 * paidMinor) / (paidMinor + pendingMinor))
+}

@@ -1,8 +1,10 @@
 import type { Language } from "@/locales"
+import type { DeviceLocale } from "@/services/services"
 
 import countryNames from "./data/country-names.generated.json"
 import currencyNames from "./data/currency-names.generated.json"
 import { getCallingCode } from "./phone"
+import type { Settings } from "./records"
 import { CURRENCIES, getCurrencyData, REGIONS } from "./region-data"
 import { getSearchKey } from "./text"
 
@@ -75,4 +77,25 @@ function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
     .map((item) => ({ item, key: getSearchKey(item.name) }))
     .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
     .map(({ item }) => item)
+}
+
+export function suggestCurrency({ currencyCode, regionCode }: DeviceLocale): string | null {
+  return currencyCode && isSupportedCurrency(currencyCode)
+    ? currencyCode
+    : getRegionCurrency(regionCode)
+}
+
+export function suggestRegion({ regionCode }: DeviceLocale): string | null {
+  return regionCode && isSupportedRegion(regionCode) ? regionCode : null
+}
+
+/** Returns "BOB · Bs", or the code alone when it is its own symbol. */
+export function getCurrencyLabel(code: string, symbol: string): string {
+  return code === symbol ? code : `${code} · ${symbol}`
+}
+
+/** Returns the currency that the seller chose, or until then the device's. */
+export function getPreferredCurrency(settings: Settings, locale: DeviceLocale): string {
+  const hasChosenCurrency = settings.fieldUpdatedAt.currency !== undefined
+  return hasChosenCurrency ? settings.currency : (suggestCurrency(locale) ?? settings.currency)
 }

@@ -1,6 +1,8 @@
 import { MAX_LENGTHS } from "./limits"
 import { parsePrice, type PriceError } from "./money"
+import { formatPriceInput } from "./money-format"
 import { parsePhone, type PhoneError } from "./phone"
+import type { PricedOrder } from "./records"
 import type { Result } from "./result"
 import { cleanText, countCodePoints } from "./text"
 
@@ -91,4 +93,26 @@ export function parseOrderDraft(
       phone: getError(phone),
     },
   }
+}
+
+export function buildOrderDraft(order: PricedOrder, region: string | null): OrderDraft {
+  return {
+    itemCode: order.itemCode ?? "",
+    itemDescription: order.itemDescription,
+    price: formatPriceInput(order.priceMinor, order.currency, region),
+    customerName: order.customerName,
+    phone: "",
+  }
+}
+
+/** Returns the entries of `edited` that differ from `original`. */
+export function pickChangedFields<Fields extends object>(
+  original: Partial<NoInfer<Fields>>,
+  edited: Fields,
+): Partial<Fields> {
+  const changes: Partial<Fields> = {}
+  for (const field in edited) {
+    if (edited[field] !== original[field]) changes[field] = edited[field]
+  }
+  return changes
 }

@@ -25,7 +25,7 @@ import {
   listSessionSummaries,
   listStatusTotals,
 } from "@/db/queries/sessions"
-import { findLatestHolder, getItemSuggestions } from "@/db/queries/suggestions"
+import { findContestedOrder, getItemSuggestions } from "@/db/queries/suggestions"
 import { getPreferences, getQrImage, getSettings } from "@/db/singletons"
 
 export type Query<Data> = { queryKey: unknown[]; queryFn: () => Promise<Data> }
@@ -91,7 +91,7 @@ export function createQueries(database: Database, getNow: () => number) {
     findOrderOverview: defineQuery("orderOverview", findOrderOverview),
     findMessageSubject: defineQuery("messageSubject", findMessageSubject),
     getItemSuggestions: defineQuery("itemSuggestions", getItemSuggestions),
-    findLatestHolder: defineQuery("latestHolder", findLatestHolder),
+    findContestedOrder: defineQuery("contestedOrder", findContestedOrder),
 
     searchCustomers: defineQuery("customerSearch", searchCustomers),
     getCustomerTotals: defineQuery("customerTotals", getCustomerTotals),

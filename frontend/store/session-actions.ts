@@ -7,18 +7,19 @@ import type { RunAction } from "./record-writer"
 
 export type SessionActions = {
   /**
-   * Starts a session in the currency of the settings. An active session in that currency is
-   * returned instead, and one in another currency is ended.
+   * Starts a session in the currency of the settings, which `newCurrency` replaces first. An active
+   * session in that currency is returned instead, and one in another currency is ended.
    */
-  startSession(title: string): Promise<LiveSession>
+  startSession(title: string, newCurrency?: string): Promise<LiveSession>
   endSession(sessionId: string): Promise<void>
   renameSession(sessionId: string, title: string): Promise<void>
 }
 
 export function createSessionActions(runAction: RunAction): SessionActions {
   return {
-    startSession: (title) =>
+    startSession: (title, newCurrency) =>
       runAction(async (writer) => {
+        if (newCurrency) await writer.updateSettings({ currency: newCurrency })
         const { currency } = await getSettings(writer.tx)
         const activeSession = await findActiveSession(writer.tx)
         if (activeSession?.currency === currency) return activeSession

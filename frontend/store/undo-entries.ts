@@ -1,6 +1,6 @@
 // What an Undo remembers about an action, and how it reverses that action in the database.
 import type { Transaction } from "@/db/database"
-import { dequeueRecords, enqueueRecords } from "@/db/outbox"
+import { dequeueRecords, enqueueRecords, isQueued } from "@/db/outbox"
 import { listItemClaims } from "@/db/queries/item-claims"
 import { listOrders, type StoredOrder } from "@/db/queries/orders"
 import { deleteEvents, deleteTombstones, saveOrders } from "@/db/records"
@@ -67,14 +67,15 @@ export async function revertChanges(tx: Transaction, changes: OrderChange[]): Pr
   )
   const currentById = new Map<string, Order>(currentOrders.map((order) => [order.id, order]))
 
-  const restoredOrders = changes.flatMap((change) => {
-    if (change.after === null) return [change.before]
-    // An order is missing when another phone deleted it meanwhile.
-    const current = currentById.get(change.before.id)
-    return current
-      ? [restoreGroups(current, change.before, ORDER_MERGE_GROUPS, listGroups(change))]
-      : []
-  })
+  const restoredOrders: Order[] = []
+  for (const change of changes) {
+    const { before, after } = change
+    const current = currentById.get(before.id)
+    // When another phone deleted the order meanwhile, sync has removed it and its outbox row.
+    if (current)
+      restoredOrders.push(restoreGroups(current, before, ORDER_MERGE_GROUPS, listGroups(change)))
+    else if (after === null && (await isQueued(tx, "order", before.id))) restoredOrders.push(before)
+  }
   const restoredIds = restoredOrders.map((order) => order.id)
   await deleteTombstones(tx, restoredIds)
   await saveOrders(tx, restoredOrders)

@@ -15,6 +15,7 @@ import {
   selectOrders,
   type StoredOrder,
 } from "./orders"
+import { findActiveSession } from "./sessions"
 
 export type OrderFilter = "all" | "yellow" | "red" | "paid" | "cancelled" | "waitlisted"
 
@@ -99,13 +100,13 @@ export function listSessionOrders(
   return listSortedOrders(tx, condition, limit)
 }
 
-/** Returns the pending orders of every session but `activeSessionId`. */
-export function listEarlierUnpaidOrders(
+/** Returns the pending orders of every session but the active one. */
+export async function listEarlierUnpaidOrders(
   tx: Transaction,
-  activeSessionId: string | null,
   limit: number,
 ): Promise<ListedOrder[]> {
-  const isEarlier = activeSessionId === null ? undefined : ne(orders.sessionId, activeSessionId)
+  const activeSession = await findActiveSession(tx)
+  const isEarlier = activeSession ? ne(orders.sessionId, activeSession.id) : undefined
   return listSortedOrders(tx, and(isPendingOrder, isEarlier), limit)
 }
 

@@ -1,10 +1,14 @@
+import { and, asc, eq } from "drizzle-orm"
+
 import type { Transaction } from "@/db/database"
+import { orders } from "@/db/schema"
 import { isNonEmpty } from "@/lib/collections"
+import { isPending } from "@/lib/order-rules"
 import type { Customer, LiveSession, OrderEvent } from "@/lib/records"
 
-import { getCustomer, listCustomerOpenOrders } from "./customers"
+import { getCustomer, isOrderOf, listCustomerOpenOrders } from "./customers"
 import { addClaimDetails, type ListedOrder } from "./order-lists"
-import { listOrderEvents, listOrders, type StoredOrder } from "./orders"
+import { findOrder, listOrderEvents, listOrders, selectOrders, type StoredOrder } from "./orders"
 import { getSession } from "./sessions"
 
 export type OrderOverview = {
@@ -15,6 +19,9 @@ export type OrderOverview = {
   /** The customer's pending orders in this order's session. */
   customerPendingOrders: StoredOrder[]
 }
+
+/** One `orderId` stands for all of its customer's orders with its status in its session. */
+export type MessageScope = { orderId: string } | { orderIds: string[] }
 
 export type MessageSubject = {
   customer: Customer
@@ -40,18 +47,36 @@ export async function findOrderOverview(
   }
 }
 
-/** Takes the pending orders among `orderIds`, or the paid ones when none is pending. */
+async function listScopeOrders(tx: Transaction, scope: MessageScope): Promise<StoredOrder[]> {
+  if ("orderIds" in scope) return listOrders(tx, scope.orderIds)
+  const order = await findOrder(tx, scope.orderId)
+  if (!order) return []
+  return selectOrders(tx)
+    .where(
+      and(
+        isOrderOf(order.canonicalCustomerId),
+        eq(orders.status, order.status),
+        eq(orders.sessionId, order.sessionId),
+      ),
+    )
+    .orderBy(asc(orders.reservedAt), asc(orders.rowId))
+}
+
+/** Takes the scope's pending orders, or its paid ones when none is pending. */
 export async function findMessageSubject(
   tx: Transaction,
-  orderIds: string[],
+  scope: MessageScope,
 ): Promise<MessageSubject | null> {
-  const allOrders = await listOrders(tx, orderIds)
-  const status = allOrders.some((order) => order.status === "pending") ? "pending" : "paid"
-  const orders = allOrders.filter((order) => order.status === status)
-  if (!isNonEmpty(orders)) return null
+  const scopeOrders = await listScopeOrders(tx, scope)
+  const status = scopeOrders.some(isPending) ? "pending" : "paid"
+  const listedOrders = scopeOrders.filter((order) => order.status === status)
+  if (!isNonEmpty(listedOrders)) return null
   return {
-    customer: await getCustomer(tx, orders[0].canonicalCustomerId),
-    orders,
-    events: await listOrderEvents(tx, orderIds),
+    customer: await getCustomer(tx, listedOrders[0].canonicalCustomerId),
+    orders: listedOrders,
+    events: await listOrderEvents(
+      tx,
+      listedOrders.map((order) => order.id),
+    ),
   }
 }

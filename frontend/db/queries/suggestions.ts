@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from "drizzle-orm"
+import { and, desc, eq, inArray, type SQL } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
 import { orders } from "@/db/schema"
@@ -13,6 +13,7 @@ export type ItemSuggestions = {
   recentPricesMinor: number[]
 }
 
+const FIRST_ITEM_CODE = "A1"
 const RECENT_ORDER_COUNT = 30
 const RECENT_PRICE_COUNT = 6
 
@@ -32,7 +33,7 @@ export async function getItemSuggestions(
   )
   const distinctPrices = [...new Set(recentOrders.map((order) => order.priceMinor))]
   return {
-    nextItemCode: await findUnusedItemCode(tx, sessionId, candidateCodes),
+    nextItemCode: await findUnusedItemCode(tx, sessionId, [...candidateCodes, FIRST_ITEM_CODE]),
     recentPricesMinor: distinctPrices.slice(0, RECENT_PRICE_COUNT).sort((a, b) => a - b),
   }
 }
@@ -52,22 +53,27 @@ async function findUnusedItemCode(
   return null
 }
 
-/** Returns the session's latest pending or paid order, with `description` unless that is blank. */
-export async function findLatestHolder(
+async function findLatestHolder(
   tx: Transaction,
   sessionId: string,
-  description: string,
+  condition?: SQL,
 ): Promise<StoredOrder | null> {
-  const descriptionKey = getDescriptionKey(description)
   const [order] = await selectOrders(tx)
     .where(
-      and(
-        eq(orders.sessionId, sessionId),
-        inArray(orders.status, ["pending", "paid"]),
-        descriptionKey === "" ? undefined : eq(orders.descriptionKey, descriptionKey),
-      ),
+      and(eq(orders.sessionId, sessionId), inArray(orders.status, ["pending", "paid"]), condition),
     )
     .orderBy(desc(orders.reservedAt), desc(orders.rowId))
     .limit(1)
   return order ?? null
+}
+
+/** Returns the order that a second customer most likely means: one with `description`, or the latest. */
+export async function findContestedOrder(
+  tx: Transaction,
+  sessionId: string,
+  description: string,
+): Promise<StoredOrder | null> {
+  const hasDescription = eq(orders.descriptionKey, getDescriptionKey(description))
+  const match = description === "" ? null : await findLatestHolder(tx, sessionId, hasDescription)
+  return match ?? findLatestHolder(tx, sessionId)
 }
