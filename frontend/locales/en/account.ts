@@ -1,1 +1,62 @@
-export const account = {}
+export const account = {
+  headline: "Every “mine”,\npaid on time.",
+  tagline: "The order notebook for live sellers.",
+  emailLabel: "E-mail",
+  emailPlaceholder: "you@example.com",
+  passwordLabel: "Password",
+  showPassword: "Show",
+  hidePassword: "Hide",
+  sendCode: "Send me a code",
+  signIn: "Sign in",
+  usePassword: "Use a password instead",
+  useCode: "Forgot it? Use a code instead",
+  connectTitle: "Connect to sign in",
+  connectText: "After that, Dibsbook works offline.",
+  codeTitle: "Check your e-mail",
+  codeLabel: "6-digit code",
+  codeSentTo: "We sent a 6-digit code to",
+  codeLifetime: "It works for 10 minutes.",
+  resend: "Send a new code",
+  resendIn: "Send a new code in {{time}}",
+  errors: {
+    wrongCode: "That code isn’t right. Check it and try again.",
+    wrongPassword: "That e-mail and password don’t match.",
+    offline: "No connection. Connect and try again.",
+    invalid_email: "We can’t send mail to that address. Check it.",
+    mail_unavailable: "We couldn’t send the e-mail. Try again in a moment.",
+    server_error: "That didn’t work on our side. Try again in a moment.",
+    rate_limited: "Too many tries. Try again in {{duration}}.",
+  },
+  notices: {
+    session_expired: "Sign in again to keep syncing. Your orders are safe on this phone.",
+    unsynced_changes_kept:
+      "Changes that weren’t synced stay on this phone. Sign in to the same account to send them.",
+    account_deleted: "Your account and its data were deleted.",
+    deletion_queued:
+      "Your data is erased from this phone. Your account will be deleted as soon as the app is online.",
+    deletion_failed: "Your account wasn’t deleted. Sign in and delete it again.",
+  },
+  setPasswordTitle: "Set a password",
+  changePasswordTitle: "Change your password",
+  passwordText:
+    "We’ll e-mail you a code to check that it’s you. Saving a password signs out your other phones.",
+  newPassword: "New password",
+  passwordHint: "At least {{min}} characters",
+  savePassword: "Save password",
+  passwordSaved: "Password saved",
+  signOut: "Sign out",
+  signOutTitle: "Sign out on this phone?",
+  signOutText: "Your orders stay in your account. This phone’s copy is erased and its alerts stop.",
+  signOutUnsynced_one:
+    "{{count}} change isn’t synced yet. It stays on this phone until you sign in again. Alerts stop.",
+  signOutUnsynced_other:
+    "{{count}} changes aren’t synced yet. They stay on this phone until you sign in again. Alerts stop.",
+  staySignedIn: "Stay signed in",
+  deleteAccount: "Delete my account and data",
+  deleteTitle: "Delete your account and data?",
+  deleteText:
+    "This erases {{sessions}}, {{orders}} and {{customers}} from this phone and our server. It can’t be undone.",
+  deleteLabel: "Type {{word}} to confirm",
+  deleteConfirm: "Delete everything",
+  keepAccount: "Keep my account",
+}

@@ -15,6 +15,7 @@ export const alerts = {
     "Android can hold an alert back for up to an hour. Allow “Alarms & reminders” for Dibsbook to get each one on time.",
   exactAccept: "Open phone settings",
   offBanner: "Alerts off — timers still shown in app",
+  enableFailed: "Couldn’t open that. Allow notifications for Dibsbook in your phone’s settings.",
   turnOn: "Turn on",
   mutedBanner: "Alerts muted until this session ends",
   unmute: "Unmute",

@@ -1,1 +1,40 @@
-export const messages = {}
+export const messages = {
+  title: "Message to {{name}}",
+  send: "Send",
+  remind: "Remind",
+  sendWhatsApp: "Send WhatsApp",
+  sendReceipt: "Send receipt",
+  textLabel: "Message text",
+  tapToEdit: "Tap to edit",
+  resetText: "Reset text",
+  copy: "Copy",
+  itemsTitle: "Items in this message",
+  qrTitle: "Your payment QR",
+  qrHint: "The text is copied too. Pick WhatsApp, then paste it as the caption.",
+  deadlinePassed: "The deadline has passed.",
+  extendFirst: "Extend first",
+  shareQr: "Share QR and text",
+  openChatTextOnly: "Open chat with text only",
+  nowSendQr: "Now send the QR",
+  openChat: "Open WhatsApp chat",
+  pickChat: "Pick a chat in WhatsApp",
+  shareText: "Share to another app",
+  copied: "Text copied",
+  copiedForCaption: "Text copied. Paste it as the caption.",
+  whatsAppNotFound: "Copied — WhatsApp not found",
+  sendFailed: "Couldn’t share the message. Try again, or tap Copy.",
+  markedSent: "Marked as sent",
+  sendAgain: "Send again",
+  nextCustomer: "Next: {{name}}",
+  emptyTitle: "Nothing to send",
+  emptyText: "These orders are no longer waiting for payment.",
+  templates: {
+    request:
+      "Hi {customer}! Here is your order:\n\n{items}\n\nTotal: {total}\nPlease pay by {deadline}. Thank you!",
+    reminder:
+      "Hi {customer}! I’m still holding this for you:\n\n{items}\n\nTotal: {total}\nThe time to pay has passed. Can you pay now? If you already did, please send me the receipt.",
+    turn: "Good news, {customer}: it’s your turn! I’m now holding this for you:\n\n{items}\n\nTotal: {total}\nPlease pay by {deadline}. Thank you!",
+    receipt:
+      "Thank you, {customer}! I received your payment for:\n\n{items}\n\nTotal paid: {total}",
+  },
+}

@@ -1,1 +1,31 @@
-export const quickAdd = {}
+export const quickAdd = {
+  title: "New reservation",
+  fields: {
+    itemCode: "Code",
+    itemDescription: "Item",
+    price: "Price",
+    customerName: "Customer",
+    phone: "Phone (optional)",
+  },
+  nextCode: "Next: {{code}}",
+  priceReadback: "Saves as",
+  noCustomersYet: "Recent customers will show here.",
+  newCustomer: "New customer",
+  saveAndClose: "Save & close",
+  saveAnyway: "Save anyway",
+  addToWaitlist: "Add to waitlist",
+  clearForm: "Clear form",
+  alreadyReserved: "Already reserved by {{name}}",
+  ownClaim: {
+    holder: "That’s the same customer: they already have {{item}}.",
+    waitlisted: "This customer is already on the waitlist for {{item}}.",
+  },
+  alsoWantsIt: "Also wants it",
+  heldBy: "{{name}} has {{item}}",
+  whoElse: "Who else wants {{item}}?",
+  saved: "{{item}} saved for {{name}}",
+  waitlisted: "{{name}} is waiting for {{item}}",
+  sessionEndedTitle: "This session has ended",
+  sessionEndedText:
+    "It was ended on another phone. Start a new one, and what you typed will be there.",
+}

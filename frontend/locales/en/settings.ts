@@ -1,1 +1,45 @@
-export const settings = {}
+export const settings = {
+  groups: {
+    selling: "Selling",
+    message: "WhatsApp message",
+    alerts: "Alerts",
+    account: "App and account",
+  },
+  notSet: "Not set",
+  change: "Change",
+  paymentWindow: "Payment window",
+  paymentWindowText: "How long a customer has to pay. Running timers stay as they are.",
+  currency: "Currency",
+  phoneCountry: "Phone country",
+  language: "Language",
+  deviceLanguage: "Same as this phone",
+  alertsBlocked: "Blocked in your phone’s settings",
+  mute: "Mute while live",
+  muteHint: "Until this session ends",
+  qr: {
+    title: "Payment QR",
+    addTitle: "Add your payment QR",
+    addHint: "Optional. It goes out with each message.",
+    emptyText:
+      "Save the QR from your bank or wallet app to your gallery, then pick it here. It goes out with each request for payment.",
+    checkHint: "Check that the whole code shows, with a little margin around it.",
+    pick: "Pick from gallery",
+    replace: "Replace",
+    remove: "Remove",
+    removed: "Payment QR removed",
+    pickFailed: "Couldn’t use that image, so nothing changed. Try another one.",
+  },
+  template: {
+    title: "Message template",
+    preview: "Your customer sees",
+    reset: "Reset",
+  },
+  setup: {
+    title: "Where do you sell?",
+    promptText: "Set your country and currency",
+    text: "So prices and phone numbers come out right. You can change all of this later.",
+    country: "Country",
+    timeToPay: "Time to pay",
+    qrHint: "It goes out with each message.",
+  },
+}

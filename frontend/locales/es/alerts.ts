@@ -17,6 +17,8 @@ export const alerts: Translations["alerts"] = {
     "Android puede retrasar una alerta hasta una hora. Permite «Alarmas y recordatorios» para Dibsbook y llegarán a tiempo.",
   exactAccept: "Abrir ajustes del teléfono",
   offBanner: "Alertas apagadas: los plazos se ven en la app",
+  enableFailed:
+    "No se pudo abrir. Permite las notificaciones de Dibsbook en los ajustes del teléfono.",
   turnOn: "Activar",
   mutedBanner: "Alertas en silencio hasta terminar la sesión",
   unmute: "Activar",

@@ -1,3 +1,52 @@
 import type { Translations } from "@/locales/en"
 
-export const common: Translations["common"] = {}
+export const common: Translations["common"] = {
+  tabs: {
+    Orders: "Pedidos",
+    Customers: "Clientes",
+    Sessions: "Sesiones",
+    Settings: "Ajustes",
+  },
+  back: "Atrás",
+  clear: "Borrar",
+  close: "Cerrar",
+  continue: "Continuar",
+  dismiss: "Descartar",
+  done: "Listo",
+  edit: "Editar",
+  gotIt: "Entendido",
+  loading: "Cargando",
+  name: "Nombre",
+  notNow: "Ahora no",
+  retry: "Reintentar",
+  review: "Revisar",
+  save: "Guardar",
+  showMore: "Ver más",
+  tryAgain: "Intentar de nuevo",
+  undo: "Deshacer",
+  view: "Ver",
+  discardTitle: "¿Descartar los cambios?",
+  discard: "Descartar",
+  keepEditing: "Seguir editando",
+  saveFailed: "No se pudo guardar. Revisa que tu teléfono tenga espacio e inténtalo de nuevo.",
+  customerCount_one: "{{count}} cliente",
+  customerCount_other: "{{count}} clientes",
+  itemCount_one: "{{count}} artículo",
+  itemCount_other: "{{count}} artículos",
+  lateCount_one: "{{count}} atrasado",
+  lateCount_other: "{{count}} atrasados",
+  orderCount_one: "{{count}} pedido",
+  orderCount_other: "{{count}} pedidos",
+  sessionCount_one: "{{count}} sesión",
+  sessionCount_other: "{{count}} sesiones",
+  firstExampleItem: "Chaqueta roja",
+  secondExampleItem: "Pañuelo de seda",
+  recovery: {
+    renderTitle: "Algo salió mal",
+    renderText:
+      "Dibsbook no pudo mostrar esta pantalla. No se borró nada y tus plazos siguen corriendo.",
+    storageTitle: "No se pudo abrir tu cuaderno",
+    storageText:
+      "No se borró nada. Revisa que tu teléfono tenga espacio y que Dibsbook esté actualizado, e inténtalo de nuevo.",
+  },
+}

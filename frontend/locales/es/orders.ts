@@ -1,3 +1,44 @@
 import type { Translations } from "@/locales/en"
 
-export const orders: Translations["orders"] = {}
+export const orders: Translations["orders"] = {
+  emptyTitle: "Aún no hay reservas.",
+  emptyText: "Toca + cuando alguien diga «mío».",
+  upperComment: "¡mío!",
+  lowerComment: "¡yo!",
+  paidTotal: "Pagado",
+  pendingTotal: "Pendiente",
+  filters: {
+    all: "Todos",
+    yellow: "Amarillo",
+    red: "Rojo",
+    paid: "Pagados",
+    cancelled: "Cancelados",
+    waitlisted: "En espera",
+  },
+  noMatch: {
+    yellow: "No hay plazos corriendo",
+    red: "Nadie está atrasado",
+    paid: "Aún no hay pagos",
+    cancelled: "No hay cancelados",
+    waitlisted: "Nadie está en espera",
+  },
+  showAll: "Ver todos los pedidos",
+  status: {
+    pending: "Pendiente",
+    paid: "Pagado",
+    cancelled: "Cancelado",
+    waitlisted: "En espera",
+  },
+  waitlistPosition: "En espera #{{position}}",
+  waitingCount_one: "{{count}} en espera",
+  waitingCount_other: "{{count}} en espera",
+  spokenDue: "a tiempo, vence: {{time}}",
+  spokenLate: "atrasado, venció: {{time}}",
+  unpaidFromSession_one: "{{count}} pedido sin pagar de {{title}}",
+  unpaidFromSession_other: "{{count}} pedidos sin pagar de {{title}}",
+  unpaidFromEarlier_one: "{{count}} pedido sin pagar de otras sesiones",
+  unpaidFromEarlier_other: "{{count}} pedidos sin pagar de otras sesiones",
+  earlierTitle: "Pendientes anteriores",
+  earlierEmptyTitle: "Todo al día",
+  earlierEmptyText: "Las sesiones anteriores no tienen pedidos sin pagar.",
+}

@@ -1,3 +1,42 @@
 import type { Translations } from "@/locales/en"
 
-export const sessions: Translations["sessions"] = {}
+export const sessions: Translations["sessions"] = {
+  defaultTitle: "Live {{date}}",
+  start: "Iniciar venta en vivo",
+  startedAt: "Inicio {{time}}",
+  live: "En vivo",
+  paid: "pagado",
+  unpaid: "sin pagar",
+  paidCount_one: "{{count}} pagado",
+  paidCount_other: "{{count}} pagados",
+  unpaidCount_one: "{{count}} sin pagar",
+  unpaidCount_other: "{{count}} sin pagar",
+  collectedThisMonth: "{{total}} cobrado este mes",
+  emptyTitle: "Aún no hay sesiones",
+  emptyText: "Inicia una desde Pedidos cuando salgas en vivo. Sus totales quedarán aquí.",
+  stats: {
+    orders_one: "pedido",
+    orders_other: "pedidos",
+    customers_one: "cliente",
+    customers_other: "clientes",
+    collected: "cobrado",
+    live: "en vivo",
+  },
+  rename: "Renombrar sesión",
+  end: "Terminar",
+  endSession: "Terminar sesión",
+  endTitle: "¿Terminar esta sesión?",
+  endText: "No queda nada por cobrar. La encontrarás en Sesiones.",
+  endUnpaidTitle_one: "¿Terminar con {{count}} pedido sin pagar?",
+  endUnpaidTitle_other: "¿Terminar con {{count}} pedidos sin pagar?",
+  endUnpaidText:
+    "Sus plazos y alertas siguen corriendo. Podrás cerrarlos desde Clientes o Sesiones.",
+  extendEveryone: "Dar más tiempo a todos",
+  keepSelling: "Seguir vendiendo",
+  currencyTitle: "¿En qué moneda vendes?",
+  currencyText: "Cada sesión conserva la moneda con la que empieza. En Ajustes están las demás.",
+  restartTitle: "¿Iniciar otra sesión en {{currency}}?",
+  restartText: "La sesión abierta está en {{currency}} y sus precios se quedan así.",
+  restart: "Terminarla e iniciar otra",
+  keepCurrency: "Seguir vendiendo en {{currency}}",
+}

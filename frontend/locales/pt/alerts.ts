@@ -17,6 +17,8 @@ export const alerts: Translations["alerts"] = {
     "O Android pode atrasar um alerta em até uma hora. Permita “Alarmes e lembretes” para o Dibsbook e receba todos na hora.",
   exactAccept: "Abrir ajustes do celular",
   offBanner: "Alertas desligados: os prazos aparecem no app",
+  enableFailed:
+    "Não foi possível abrir. Permita as notificações do Dibsbook nos ajustes do celular.",
   turnOn: "Ativar",
   mutedBanner: "Alertas silenciados até o fim da sessão",
   unmute: "Ativar",

@@ -1,3 +1,52 @@
 import type { Translations } from "@/locales/en"
 
-export const common: Translations["common"] = {}
+export const common: Translations["common"] = {
+  tabs: {
+    Orders: "Pedidos",
+    Customers: "Clientes",
+    Sessions: "Sessões",
+    Settings: "Ajustes",
+  },
+  back: "Voltar",
+  clear: "Limpar",
+  close: "Fechar",
+  continue: "Continuar",
+  dismiss: "Dispensar",
+  done: "Pronto",
+  edit: "Editar",
+  gotIt: "Entendi",
+  loading: "Carregando",
+  name: "Nome",
+  notNow: "Agora não",
+  retry: "Tentar de novo",
+  review: "Revisar",
+  save: "Salvar",
+  showMore: "Ver mais",
+  tryAgain: "Tentar de novo",
+  undo: "Desfazer",
+  view: "Ver",
+  discardTitle: "Descartar as alterações?",
+  discard: "Descartar",
+  keepEditing: "Continuar editando",
+  saveFailed: "Não foi possível salvar. Veja se o celular tem espaço livre e tente de novo.",
+  customerCount_one: "{{count}} cliente",
+  customerCount_other: "{{count}} clientes",
+  itemCount_one: "{{count}} item",
+  itemCount_other: "{{count}} itens",
+  lateCount_one: "{{count}} atrasado",
+  lateCount_other: "{{count}} atrasados",
+  orderCount_one: "{{count}} pedido",
+  orderCount_other: "{{count}} pedidos",
+  sessionCount_one: "{{count}} sessão",
+  sessionCount_other: "{{count}} sessões",
+  firstExampleItem: "Jaqueta vermelha",
+  secondExampleItem: "Lenço de seda",
+  recovery: {
+    renderTitle: "Algo deu errado",
+    renderText:
+      "O Dibsbook não conseguiu mostrar esta tela. Nada foi apagado e seus prazos continuam correndo.",
+    storageTitle: "Não foi possível abrir seu caderno",
+    storageText:
+      "Nada foi apagado. Veja se o celular tem espaço livre e se o Dibsbook está atualizado, e tente de novo.",
+  },
+}

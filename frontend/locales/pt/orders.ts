@@ -1,3 +1,44 @@
 import type { Translations } from "@/locales/en"
 
-export const orders: Translations["orders"] = {}
+export const orders: Translations["orders"] = {
+  emptyTitle: "Nenhuma reserva ainda.",
+  emptyText: "Toque em + quando alguém disser “é meu”.",
+  upperComment: "é meu!",
+  lowerComment: "quero!",
+  paidTotal: "Pago",
+  pendingTotal: "Pendente",
+  filters: {
+    all: "Todos",
+    yellow: "Amarelo",
+    red: "Vermelho",
+    paid: "Pagos",
+    cancelled: "Cancelados",
+    waitlisted: "Na fila",
+  },
+  noMatch: {
+    yellow: "Nenhum prazo correndo",
+    red: "Ninguém está atrasado",
+    paid: "Nenhum pagamento ainda",
+    cancelled: "Nada foi cancelado",
+    waitlisted: "Ninguém na fila",
+  },
+  showAll: "Ver todos os pedidos",
+  status: {
+    pending: "Pendente",
+    paid: "Pago",
+    cancelled: "Cancelado",
+    waitlisted: "Na fila",
+  },
+  waitlistPosition: "Fila #{{position}}",
+  waitingCount_one: "{{count}} na fila",
+  waitingCount_other: "{{count}} na fila",
+  spokenDue: "no prazo, vence: {{time}}",
+  spokenLate: "atrasado, venceu: {{time}}",
+  unpaidFromSession_one: "{{count}} pedido não pago de {{title}}",
+  unpaidFromSession_other: "{{count}} pedidos não pagos de {{title}}",
+  unpaidFromEarlier_one: "{{count}} pedido não pago de outras sessões",
+  unpaidFromEarlier_other: "{{count}} pedidos não pagos de outras sessões",
+  earlierTitle: "Pendentes anteriores",
+  earlierEmptyTitle: "Tudo em dia",
+  earlierEmptyText: "As sessões anteriores não têm pedidos em aberto.",
+}

@@ -1,3 +1,42 @@
 import type { Translations } from "@/locales/en"
 
-export const sessions: Translations["sessions"] = {}
+export const sessions: Translations["sessions"] = {
+  defaultTitle: "Live {{date}}",
+  start: "Começar sessão ao vivo",
+  startedAt: "Início {{time}}",
+  live: "Ao vivo",
+  paid: "pago",
+  unpaid: "a receber",
+  paidCount_one: "{{count}} pago",
+  paidCount_other: "{{count}} pagos",
+  unpaidCount_one: "{{count}} a receber",
+  unpaidCount_other: "{{count}} a receber",
+  collectedThisMonth: "{{total}} recebido este mês",
+  emptyTitle: "Nenhuma sessão ainda",
+  emptyText: "Comece uma em Pedidos quando entrar ao vivo. Os totais ficam guardados aqui.",
+  stats: {
+    orders_one: "pedido",
+    orders_other: "pedidos",
+    customers_one: "cliente",
+    customers_other: "clientes",
+    collected: "recebido",
+    live: "ao vivo",
+  },
+  rename: "Renomear sessão",
+  end: "Encerrar",
+  endSession: "Encerrar sessão",
+  endTitle: "Encerrar esta sessão?",
+  endText: "Não há nada a receber. Ela fica guardada em Sessões.",
+  endUnpaidTitle_one: "Encerrar com {{count}} pedido não pago?",
+  endUnpaidTitle_other: "Encerrar com {{count}} pedidos não pagos?",
+  endUnpaidText:
+    "Os prazos e alertas continuam correndo. Você ainda pode fechá-los em Clientes ou Sessões.",
+  extendEveryone: "Dar mais tempo a todos",
+  keepSelling: "Continuar vendendo",
+  currencyTitle: "Em qual moeda você vende?",
+  currencyText: "Cada sessão mantém a moeda com que começou. As outras estão em Ajustes.",
+  restartTitle: "Começar outra sessão em {{currency}}?",
+  restartText: "A sessão aberta está em {{currency}} e os preços dela continuam assim.",
+  restart: "Encerrar e começar outra",
+  keepCurrency: "Continuar vendendo em {{currency}}",
+}

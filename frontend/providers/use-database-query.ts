@@ -1,0 +1,31 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query"
+import { use, useState } from "react"
+
+import type { Query } from "@/store/queries"
+
+import { ScreenVisibilityContext } from "./screen-visibility"
+
+export type PagedRows<Row> = {
+  /** Undefined until the first page has loaded. */
+  rows: Row[] | undefined
+  hasMore: boolean
+  loadMore(): void
+}
+
+const PAGE_SIZE = 20
+
+/** Returns the query's current result, or undefined until the first one has loaded. */
+export function useDatabaseQuery<Data>(query: Query<Data>): Data | undefined {
+  const isVisible = use(ScreenVisibilityContext)
+  return useQuery({ ...query, enabled: isVisible, placeholderData: keepPreviousData }).data
+}
+
+export function usePagedQuery<Row>(
+  getQuery: (limit: number) => Query<Row[]>,
+  pageSize = PAGE_SIZE,
+): PagedRows<Row> {
+  const [limit, setLimit] = useState(pageSize)
+  const rows = useDatabaseQuery(getQuery(limit))
+  const hasMore = rows?.length === limit
+  return { rows, hasMore, loadMore: () => setLimit(hasMore ? limit * 2 : limit) }
+}
