@@ -95,6 +95,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, even when it has none.
+    files: ["e2e/**/*.ts"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   importDirectionConfigs,
   {
     files: ["frontend/lib/**/*.ts"],

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useStore } from "zustand"
 
 import { Button } from "@/components/button"
 import { Icon } from "@/components/icon"
@@ -21,7 +22,9 @@ export function OrdersScreen(): ReactElement {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const { formatTime } = useFormatters()
-  const session = useDatabaseQuery(useSeller().queries.findActiveSession())
+  const { queries, sync } = useSeller()
+  const isDownloading = useStore(sync.status, (status) => status.isFirstSync && !status.isOffline)
+  const session = useDatabaseQuery(queries.findActiveSession())
   const startSession = useStartSession()
 
   if (!session) {
@@ -34,11 +37,11 @@ export function OrdersScreen(): ReactElement {
         }}
       >
         <ScrollContent>
-          {session === undefined ? (
+          <OrdersBanners sessionId={null} />
+          {session === undefined || isDownloading ? (
             <Skeleton />
           ) : (
             <>
-              <OrdersBanners sessionId={null} />
               <NoReservations>
                 <Button
                   icon="radio-outline"

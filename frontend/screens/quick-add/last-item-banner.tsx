@@ -4,17 +4,17 @@ import { useTranslation } from "react-i18next"
 import { Banner } from "@/components/banner"
 import { useAnnouncement } from "@/components/use-announcement"
 import { getItemLabel } from "@/lib/order-rules"
-import type { Order, PricedOrder } from "@/lib/records"
+import type { Order } from "@/lib/records"
 import { getDescriptionKey } from "@/lib/text"
 
 type LastItemBannerProps = {
   /** The held order with the typed description, or else the latest one. */
-  heldOrder: PricedOrder | null
+  heldOrder: Order | null
   /** The order whose waitlist the form is about to join. */
-  awaitedOrder: PricedOrder | null
+  awaitedOrder: Order | null
   savedOrder: Order | null
   description: string
-  onCopyItem(order: PricedOrder): void
+  onCopyItem(order: Order): void
 }
 
 /** Confirms the last save, and offers that item's waitlist to the next customer. */
@@ -45,7 +45,10 @@ export function LastItemBanner({
   }
   if (!heldOrder) return null
 
-  const action = { label: t("quickAdd.alsoWantsIt"), onPress: () => onCopyItem(heldOrder) }
+  const getAction = (order: Order) => ({
+    label: t("quickAdd.alsoWantsIt"),
+    onPress: () => onCopyItem(order),
+  })
   if (getDescriptionKey(heldOrder.itemDescription) === getDescriptionKey(description)) {
     return (
       <Banner
@@ -53,21 +56,18 @@ export function LastItemBanner({
         icon="warning"
         text={t("quickAdd.heldBy", getValues(heldOrder))}
         maxLineCount={1}
-        action={action}
+        action={getAction(heldOrder)}
       />
     )
   }
   if (savedText && isWaitlisted) {
-    const isSameItem =
-      savedOrder.itemDescription === heldOrder.itemDescription &&
-      savedOrder.itemCode === heldOrder.itemCode
     return (
       <Banner
         tone="green"
         icon="checkmark-circle"
         text={savedText}
         maxLineCount={1}
-        action={isSameItem ? action : undefined}
+        action={getAction(savedOrder)}
       />
     )
   }
@@ -77,7 +77,7 @@ export function LastItemBanner({
       icon="checkmark-circle"
       text={`${getItemLabel(heldOrder)} · ${heldOrder.customerName}`}
       maxLineCount={1}
-      action={action}
+      action={getAction(heldOrder)}
     />
   )
 }

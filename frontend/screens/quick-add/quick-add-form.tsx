@@ -61,7 +61,8 @@ export function QuickAddForm({ session, sourceOrder }: QuickAddFormProps): React
   const awaitedOrder =
     copiedOrder && hasSameItem(draft, buildOrderDraft(copiedOrder, region)) ? copiedOrder : null
 
-  function copyItem(order: PricedOrder): void {
+  function copyItem(sessionOrder: Order): void {
+    const order = { ...sessionOrder, currency: session.currency }
     form.changeDraft({
       ...buildOrderDraft(order, region),
       customerName: draft.customerName,
@@ -117,13 +118,15 @@ export function QuickAddForm({ session, sourceOrder }: QuickAddFormProps): React
       >
         <SheetTitle title={t("quickAdd.title")} />
       </SplitRow>
-      <LastItemBanner
-        heldOrder={heldOrder}
-        awaitedOrder={awaitedOrder}
-        savedOrder={savedOrder}
-        description={draft.itemDescription}
-        onCopyItem={copyItem}
-      />
+      {!duplicate && (
+        <LastItemBanner
+          heldOrder={heldOrder}
+          awaitedOrder={awaitedOrder}
+          savedOrder={savedOrder}
+          description={draft.itemDescription}
+          onCopyItem={copyItem}
+        />
+      )}
       <OrderFields
         form={form}
         itemRef={itemRef}

@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <TabScreen
       title={t("common.tabs.Settings")}
-      subtitle={`${email} · ${syncSummary.text}`}
+      subtitle={syncSummary.text}
       subtitleIcon={<Icon name={syncSummary.icon} size={16} color={`${syncSummary.tone}Text`} />}
     >
       <ScrollContent>
@@ -90,6 +90,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon="log-out-outline"
             label={t("account.signOut")}
+            detail={email}
             onPress={() => navigation.navigate("SignOut")}
           />
           <ListRow
