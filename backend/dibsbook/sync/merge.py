@@ -73,7 +73,7 @@ def merge_record(stored: Mergeable, pushed: MergeableRecord) -> Mergeable:
 
 
 def _get_precedence(record: MergeableRecord, group: str) -> tuple[bool, str]:
-    """A closed status precedes any open one; otherwise the later timestamp does."""
+    """A closed status wins over any open one; otherwise the later timestamp wins."""
     is_closed_status = (
         group == "status" and isinstance(record, OrderRecord) and record.status in CLOSED_STATUSES
     )

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from functools import cache
 from operator import itemgetter
 
-from sqlalchemy import Connection, Executable, bindparam, select, tuple_, union_all
+from sqlalchemy import Connection, Executable, and_, bindparam, select, tuple_, union_all
 
 from dibsbook.account.models import Seller
 from dibsbook.sync import records
@@ -33,11 +33,14 @@ SELECT_BY_SEQUENCE = union_all(
 
 
 @cache
-def _build_select_by_id(keys: frozenset[str]) -> Executable:
+def _build_select_by_id(keys: frozenset[str], is_single_seller: bool) -> Executable:
+    """For one seller the statement takes ids, which are twice as fast as (seller id, id) pairs."""
     return union_all(
         *(
             select(key_column, model.seller_id, model.id, document_column).where(
-                tuple_(model.seller_id, model.id).in_(bindparam(key))
+                and_(model.seller_id == bindparam("seller_id"), model.id.in_(bindparam(key)))
+                if is_single_seller
+                else tuple_(model.seller_id, model.id).in_(bindparam(key))
             )
             for model, key, key_column, document_column in DOCUMENT_SOURCES
             if key in keys
@@ -126,11 +129,13 @@ def _load_references(
 ) -> None:
     if not references:
         return
-    primary_keys: dict[str, list[tuple[str, str]]] = defaultdict(list)
+    is_single_seller = len(stored_by_seller) == 1
+    ids_by_key: dict[str, list[str | tuple[str, str]]] = defaultdict(list)
     for key, seller_id, record_id in references:
-        primary_keys[key].append((seller_id, record_id))
+        ids_by_key[key].append(record_id if is_single_seller else (seller_id, record_id))
 
-    rows = connection.execute(_build_select_by_id(frozenset(primary_keys)), primary_keys)
+    statement = _build_select_by_id(frozenset(ids_by_key), is_single_seller)
+    rows = connection.execute(statement, {**ids_by_key, "seller_id": next(iter(stored_by_seller))})
     for key, seller_id, record_id, document in rows:
         stored = stored_by_seller[seller_id]
         match key:

@@ -92,7 +92,7 @@ def test_paging_during_parallel_writes_misses_no_change(device, second_device):
 
 
 @pytest.mark.parametrize(
-    "invalid_cursor", ["", "garbage", "1.-1", "1.999", "1." + "9" * 5000], ids=len
+    "invalid_cursor", ["", "garbage", "1.-1", "1.999", pytest.param("1." + "9" * 5000, id="huge")]
 )
 def test_unknown_cursor_is_invalid(device, invalid_cursor):
     assert get_error(device.post_sync(invalid_cursor)) == CURSOR_INVALID
