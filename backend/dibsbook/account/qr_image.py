@@ -33,10 +33,11 @@ def _decode_image(content: bytes) -> Image.Image:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             pixel_count = image.width * image.height
-            if pixel_count > MAX_SOURCE_PIXELS:
-                raise InvalidImageError(
-                    f"file must have at most {MAX_SOURCE_PIXELS} pixels, got {pixel_count}."
-                )
-            return ImageOps.exif_transpose(image).convert("RGBA")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+            if pixel_count <= MAX_SOURCE_PIXELS:
+                return ImageOps.exif_transpose(image).convert("RGBA")
+    except Exception as error:
+        # For a corrupt file Pillow raises OSError, IndexError, TypeError, struct.error and others.
         raise InvalidImageError from error
+    raise InvalidImageError(
+        f"file must have at most {MAX_SOURCE_PIXELS} pixels, got {pixel_count}."
+    )

@@ -108,3 +108,15 @@ def test_next_pull_reports_the_deletion(device):
 
 def test_deleting_a_missing_image_succeeds(device):
     assert device.send_request("DELETE", "/account/qr-image").status_code == 204
+
+
+def test_image_with_corrupt_exif_is_refused(device):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "text"
+    # Renumber the tag, so that a numeric one holds text.
+    corrupt_exif = exif.tobytes().replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+    response = device.upload_qr_image(encode_image("JPEG", exif=corrupt_exif, dpi=(72, 72)))
+    assert get_error(response) == (422, "invalid_image")
