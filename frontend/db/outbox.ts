@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql } from "drizzle-orm"
 
 import type { Transaction } from "./database"
+import { splitIntoInsertBatches } from "./insert-batches"
 import { outbox, type OutboxRecordType } from "./schema"
 
 /** The `recordId` of the settings and of the QR image. */
@@ -12,14 +13,15 @@ export async function enqueueRecords(
   recordType: OutboxRecordType,
   recordIds: string[],
 ): Promise<void> {
-  if (recordIds.length === 0) return
-  await tx
-    .insert(outbox)
-    .values(recordIds.map((recordId) => ({ recordType, recordId })))
-    .onConflictDoUpdate({
-      target: [outbox.recordType, outbox.recordId],
-      set: { revision: sql`${outbox.revision} + 1`, failureReason: null, failureField: null },
-    })
+  for (const batch of splitIntoInsertBatches(recordIds)) {
+    await tx
+      .insert(outbox)
+      .values(batch.map((recordId) => ({ recordType, recordId })))
+      .onConflictDoUpdate({
+        target: [outbox.recordType, outbox.recordId],
+        set: { revision: sql`${outbox.revision} + 1`, failureReason: null, failureField: null },
+      })
+  }
 }
 
 export async function dequeueRecords(

@@ -11,6 +11,7 @@ import { getOrderSearchTerms } from "@/lib/search-terms"
 import { getDescriptionKey, getItemCodeKey, getNameKey, getSearchKey } from "@/lib/text"
 
 import type { Transaction } from "./database"
+import { splitIntoInsertBatches } from "./insert-batches"
 import { customers, deletedOrders, orderEvents, orders, sessions, settings } from "./schema"
 
 export async function saveSettings(tx: Transaction, record: Settings): Promise<void> {
@@ -41,7 +42,6 @@ export async function saveCustomers(tx: Transaction, records: Customer[]): Promi
 }
 
 export async function saveOrders(tx: Transaction, records: Order[]): Promise<void> {
-  if (records.length === 0) return
   const rows = records.map((order) => ({
     ...order,
     updatedAt: getLatestTimestamp(order),
@@ -50,15 +50,18 @@ export async function saveOrders(tx: Transaction, records: Order[]): Promise<voi
     sortKey: getSortKey(order),
     searchTerms: getOrderSearchTerms(order),
   }))
-  await tx
-    .insert(orders)
-    .values(rows)
-    .onConflictDoUpdate({ target: orders.id, set: buildOverwriteSet(orders) })
+  for (const batch of splitIntoInsertBatches(rows)) {
+    await tx
+      .insert(orders)
+      .values(batch)
+      .onConflictDoUpdate({ target: orders.id, set: buildOverwriteSet(orders) })
+  }
 }
 
 export async function saveEvents(tx: Transaction, records: OrderEvent[]): Promise<void> {
-  if (records.length === 0) return
-  await tx.insert(orderEvents).values(records).onConflictDoNothing()
+  for (const batch of splitIntoInsertBatches(records)) {
+    await tx.insert(orderEvents).values(batch).onConflictDoNothing()
+  }
 }
 
 export async function deleteEvents(tx: Transaction, eventIds: string[]): Promise<void> {

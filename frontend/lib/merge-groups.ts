@@ -42,7 +42,7 @@ export function createGroupTimestamps(groups: object, serverNow: number): Record
 }
 
 /**
- * Applies `changes`, and gives each group that they touch a timestamp later than its previous one,
+ * Applies `changes`, and gives each group that they alter a timestamp later than its previous one,
  * so that the change wins over what it replaces even when this phone's clock is behind.
  */
 export function applyChanges<Entity extends MergeableRecord>(
@@ -53,8 +53,12 @@ export function applyChanges<Entity extends MergeableRecord>(
 ): Entity {
   const fieldUpdatedAt = { ...record.fieldUpdatedAt }
   for (const [group, fields] of Object.entries(groups)) {
-    if (!fields.some((field) => field in changes)) continue
     const previous = fieldUpdatedAt[group]
+    // A setting has no timestamp until it is chosen, and choosing its default value counts.
+    const isChanged = fields.some(
+      (field) => field in changes && (!previous || changes[field] !== record[field]),
+    )
+    if (!isChanged) continue
     fieldUpdatedAt[group] = toTimestamp(
       Math.max(serverNow, previous ? Date.parse(previous) + 1 : 0),
     )

@@ -42,6 +42,7 @@ export function createAlertStore(
   let needsReset = true
   let needsResetOnResume = false
   let needsPermissionRead = true
+  let appliedChannelName: string | null = null
   let isUpdateQueued = false
   let isStopped = false
   let lastUpdate = Promise.resolve()
@@ -50,10 +51,10 @@ export function createAlertStore(
     async function applyPlan(): Promise<void> {
       if (needsPermissionRead) set({ permission: await alertAccess.getPermission() })
       needsPermissionRead = false
-      if (needsReset) {
-        await alertAccess.setChannelName(i18n.t("alerts.channelName"))
-        await reconciler.resetAlerts()
-      }
+      const channelName = i18n.t("alerts.channelName")
+      if (channelName !== appliedChannelName) await alertAccess.setChannelName(channelName)
+      appliedChannelName = channelName
+      if (needsReset) await reconciler.resetAlerts()
       needsReset = false
 
       const { notificationsOn, phoneRegion } = await database.read(getSettings)

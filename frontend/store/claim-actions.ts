@@ -133,9 +133,9 @@ export function createClaimActions(runAction: RunAction, undo: UndoState): Claim
         const order = await findOrder(tx, orderId)
         if (order?.status !== "waitlisted") return { outcome: "unavailable" }
 
-        const holder = (await listItemClaims(tx, order)).find(isHolder)
-        if (holder && policy === "warn")
-          return { outcome: "duplicate", duplicate: { holder, ownClaim: null } }
+        const holders = (await listItemClaims(tx, order)).filter(isHolder)
+        const duplicate = findDuplicate(holders, order.canonicalCustomerId)
+        if (duplicate && policy === "warn") return { outcome: "duplicate", duplicate }
 
         const timer = startTimer((await getSettings(tx)).defaultWindowMin, now)
         const changes: Partial<Order> = { status: "pending", ...timer }

@@ -1,4 +1,4 @@
-import { getCustomer, listCustomerOpenOrders } from "@/db/queries/customers"
+import { getCanonicalCustomer, getCustomer, listCustomerOpenOrders } from "@/db/queries/customers"
 import type { Customer } from "@/lib/records"
 
 import type { RunAction } from "./record-writer"
@@ -20,7 +20,8 @@ export function createCustomerActions(runAction: RunAction): CustomerActions {
         await writer.updateCustomer(await getCustomer(writer.tx, customerId), changes)
         if (changes.name === undefined) return
         const openOrders = await listCustomerOpenOrders(writer.tx, customerId)
-        const updates = openOrders.map((order) => ({
+        const renamedOrders = openOrders.filter((order) => order.customerName !== changes.name)
+        const updates = renamedOrders.map((order) => ({
           order,
           changes: { customerName: changes.name },
         }))
@@ -41,6 +42,10 @@ export function createCustomerActions(runAction: RunAction): CustomerActions {
 
     unmergeCustomer: (customerId) =>
       runAction(async (writer) => {
+        // In a cycle the canonical customer is merged too, which would join the two again.
+        const canonical = await getCanonicalCustomer(writer.tx, customerId)
+        if (canonical.mergedIntoId !== null)
+          await writer.updateCustomer(canonical, { mergedIntoId: null })
         await writer.updateCustomer(await getCustomer(writer.tx, customerId), {
           mergedIntoId: null,
         })

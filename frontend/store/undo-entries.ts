@@ -37,13 +37,27 @@ export async function listReleasedItemClaims(
   return claimsPerItem
 }
 
+async function getCurrentOrdersById(
+  tx: Transaction,
+  changes: OrderChange[],
+): Promise<Map<string, Order>> {
+  const orderIds = changes.map(({ before }) => before.id)
+  return new Map((await listOrders(tx, orderIds)).map((order) => [order.id, order]))
+}
+
 /** Returns an order that took a released item after the action, so that Undo would sell it twice. */
 export async function findNewHolder(
   tx: Transaction,
   entry: UndoEntry,
 ): Promise<StoredOrder | null> {
   const knownIds = [...entry.priorHolderIds, ...entry.changes.map(({ before }) => before.id)]
-  const claims = (await listReleasedItemClaims(tx, entry.changes)).flat()
+  const currentById = await getCurrentOrdersById(tx, entry.changes)
+  // Undo keeps a later edit, so the item to check is the current one.
+  const changes = entry.changes.map((change) => {
+    const { itemCode, itemDescription } = currentById.get(change.before.id) ?? change.before
+    return { ...change, before: { ...change.before, itemCode, itemDescription } }
+  })
+  const claims = (await listReleasedItemClaims(tx, changes)).flat()
   return claims.find((claim) => isHolder(claim) && !knownIds.includes(claim.id)) ?? null
 }
 
@@ -61,11 +75,7 @@ export function isSupersededBy(entry: UndoEntry, changes: OrderChange[]): boolea
 
 /** The orders stay queued, so the next response brings any remote change skipped during the hold. */
 export async function revertChanges(tx: Transaction, changes: OrderChange[]): Promise<void> {
-  const currentOrders = await listOrders(
-    tx,
-    changes.map(({ before }) => before.id),
-  )
-  const currentById = new Map<string, Order>(currentOrders.map((order) => [order.id, order]))
+  const currentById = await getCurrentOrdersById(tx, changes)
 
   const restoredOrders: Order[] = []
   for (const change of changes) {

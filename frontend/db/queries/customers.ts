@@ -47,6 +47,15 @@ export async function getCustomer(tx: Transaction, customerId: string): Promise<
   )
 }
 
+/** Returns the customer that `customerId` is, or was merged into. */
+export async function getCanonicalCustomer(tx: Transaction, customerId: string): Promise<Customer> {
+  const rows = await tx
+    .select({ canonicalId: customers.canonicalId })
+    .from(customers)
+    .where(eq(customers.id, customerId))
+  return getCustomer(tx, getOnlyRow(rows).canonicalId)
+}
+
 /** Returns the customer that a typed `name` stands for, following merges. */
 export async function findCustomerByName(tx: Transaction, name: string): Promise<Customer | null> {
   const canonicalIds = tx

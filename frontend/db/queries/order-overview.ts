@@ -62,14 +62,18 @@ async function listScopeOrders(tx: Transaction, scope: MessageScope): Promise<St
     .orderBy(asc(orders.reservedAt), asc(orders.rowId))
 }
 
-/** Takes the scope's pending orders, or its paid ones when none is pending. */
+/**
+ * Takes the scope's pending orders, or its paid ones when none is pending. A message has one total,
+ * so it lists only those in the currency of the earliest.
+ */
 export async function findMessageSubject(
   tx: Transaction,
   scope: MessageScope,
 ): Promise<MessageSubject | null> {
   const scopeOrders = await listScopeOrders(tx, scope)
   const status = scopeOrders.some(isPending) ? "pending" : "paid"
-  const listedOrders = scopeOrders.filter((order) => order.status === status)
+  const candidates = scopeOrders.filter((order) => order.status === status)
+  const listedOrders = candidates.filter((order) => order.currency === candidates[0]?.currency)
   if (!isNonEmpty(listedOrders)) return null
   return {
     customer: await getCustomer(tx, listedOrders[0].canonicalCustomerId),
