@@ -1,15 +1,15 @@
-import initSqlJs, { type Database as SqlJsDatabase } from "sql.js"
+import initSqlJs, { type Statement } from "sql.js"
 
 import type { DatabaseFiles, SqlValue } from "@/services/services"
 
-function runStatement(database: SqlJsDatabase, sql: string, parameters: SqlValue[]): SqlValue[][] {
-  const statement = database.prepare(sql, parameters)
+function runStatement(statement: Statement, parameters: SqlValue[]): SqlValue[][] {
   try {
+    statement.bind(parameters)
     const rows: SqlValue[][] = []
     while (statement.step()) rows.push(statement.get())
     return rows
   } finally {
-    statement.free()
+    statement.reset()
   }
 }
 
@@ -22,8 +22,13 @@ export class SqlJsFiles implements DatabaseFiles {
     const bytes = this.files.get(fileName)
     const database = new Database(bytes)
     this.files.set(fileName, bytes)
+    const statements = new Map<string, Statement>()
     return {
-      execute: async (sql, parameters) => runStatement(database, sql, parameters),
+      execute: async (sql, parameters) => {
+        const statement = statements.get(sql) ?? database.prepare(sql)
+        statements.set(sql, statement)
+        return runStatement(statement, parameters)
+      },
       close: async () => {
         this.files.set(fileName, database.export())
         database.close()

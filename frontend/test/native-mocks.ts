@@ -1,0 +1,10 @@
+// The mocks that libraries with native code publish for Jest.
+import "react-native-gesture-handler/jestSetup"
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+)
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+)
