@@ -1,3 +1,4 @@
+import { getSyncState } from "@/db/singletons"
 import { markRowFailed } from "@/db/sync/outbox-results"
 import {
   acknowledgeQrUpload,
@@ -47,11 +48,21 @@ export async function pushQrImage(context: SyncContext): Promise<void> {
   reportChange()
 }
 
+/** A download does not name its hash, so it is trusted only if the settings stayed the same. */
+async function mayHaveSettingsChanged(context: SyncContext): Promise<boolean> {
+  const { cursor } = await context.database.read(getSyncState)
+  const { records, hasMore } = await context.authorizeRequest((accessToken) =>
+    context.gateway.syncRecords(accessToken, { cursor }),
+  )
+  return hasMore || records.settings !== null
+}
+
 export async function pullQrImage(context: SyncContext): Promise<void> {
   const { database, reportChange } = context
   const download = await database.read(findQrDownload)
   if (!download) return
   const pngBase64 = download.hash === null ? null : await fetchImage(context)
+  if (pngBase64 !== null && (await mayHaveSettingsChanged(context))) return context.requestSync()
   await database.write((tx) => saveQrDownload(tx, download, pngBase64))
   reportChange()
 }

@@ -67,6 +67,7 @@ export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
     authorizeRequest: (send) => runUntilAborted(signal, () => authSession.authorizeRequest(send)),
     getNow: services.getNow,
     reportChange,
+    requestSync,
   }
 
   let currentRun: Promise<void> | null = null

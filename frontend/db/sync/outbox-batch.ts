@@ -90,11 +90,16 @@ export async function isOutboxEmpty(tx: Transaction): Promise<boolean> {
   return rows.length === 0
 }
 
+async function listQueuedRecordTypes(tx: Transaction): Promise<Schemas["RecordType"][]> {
+  const rows = await tx.values<[Schemas["RecordType"]]>(sql`
+    select value from json_each(${JSON.stringify(RECORD_TYPES)})
+    where exists (select 1 from ${outbox} where ${outbox.recordType} = value) order by key`)
+  return rows.flat()
+}
+
 export async function readOutboxBatch(tx: Transaction): Promise<OutboxBatch> {
   const batch: OutboxBatch = { rows: [], changes: {} }
-  if (await isOutboxEmpty(tx)) return batch
-
-  for (const recordType of RECORD_TYPES) {
+  for (const recordType of await listQueuedRecordTypes(tx)) {
     const rows = await listSendableRows(tx, recordType, MAX_BATCH_SIZE - batch.rows.length)
     if (rows.length === 0) continue
     const ids = rows.map((row) => row.recordId)

@@ -1,6 +1,8 @@
+import { sql } from "drizzle-orm"
+
 import type { Transaction } from "@/db/database"
 import { qrImage, settings } from "@/db/schema"
-import { getQrImage, getSettings, saveQrImage } from "@/db/singletons"
+import { getQrImage, saveQrImage } from "@/db/singletons"
 
 import { listSendableRows } from "./outbox-batch"
 import { acknowledgeRows, type SentRow } from "./outbox-results"
@@ -19,10 +21,11 @@ export async function findQrUpload(tx: Transaction): Promise<QrUpload | null> {
 
 /** The server's hash is ignored while a local change is queued, so an old image never returns. */
 export async function findQrDownload(tx: Transaction): Promise<QrDownload | null> {
-  const { qrImageHash } = await getSettings(tx)
-  const [stored] = await tx.select({ hash: qrImage.hash }).from(qrImage)
-  if (stored?.hash === qrImageHash || (await isSingletonQueued(tx, "qrImage"))) return null
-  return { hash: qrImageHash }
+  const [download] = await tx
+    .select({ hash: settings.qrImageHash })
+    .from(settings)
+    .innerJoin(qrImage, sql`${qrImage.hash} is not ${settings.qrImageHash}`)
+  return download && !(await isSingletonQueued(tx, "qrImage")) ? download : null
 }
 
 export async function acknowledgeQrUpload(
