@@ -16,11 +16,12 @@ function getDatabaseUrl(): string {
 
 /** Runs the development server on a free port, and reads sign-in codes from its output. */
 export function startRealServer() {
-  const { REDIS_URL, SMTP_URL, ...inheritedVariables } = process.env
   const child = spawn("poetry", ["run", "python", "-m", "dev", "--port", "0"], {
     cwd: BACKEND_DIRECTORY,
     env: {
-      ...inheritedVariables,
+      ...process.env,
+      REDIS_URL: undefined,
+      SMTP_URL: undefined,
       DATABASE_URL: getDatabaseUrl(),
       BCRYPT_ROUNDS: "4",
       CODE_LIMIT_PER_ADDRESS_PER_HOUR: "100",

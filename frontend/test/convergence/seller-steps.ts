@@ -1,5 +1,7 @@
 // What a seller does on one phone. A step whose target does not exist does nothing.
 import { isNonEmpty } from "@/lib/collections"
+import type { OrderInput } from "@/lib/validation"
+import type { SettingsChanges } from "@/store/settings-actions"
 import { QR_IMAGES } from "@/test/server/sample-records"
 
 import type { Step, StepContext } from "./step"
@@ -52,7 +54,7 @@ export const SELLER_STEPS: Record<string, Step> = {
   editOrder: createRecordStep(5, "orders", (id, { phone, pickItem }) =>
     phone.store.actions.editOrder(
       id,
-      pickItem([
+      pickItem<Partial<OrderInput>>([
         { priceMinor: pickItem(PRICES) },
         { itemCode: pickItem(ITEM_CODES) },
         { itemDescription: pickItem(["Blue scarf", "Green hat"]) },
@@ -139,7 +141,7 @@ export const SELLER_STEPS: Record<string, Step> = {
     weight: 2,
     run: ({ phone, pickItem }) =>
       phone.store.actions.updateSettings(
-        pickItem([
+        pickItem<SettingsChanges>([
           { currency: pickItem(["BOB", "USD"]) },
           { defaultWindowMin: pickItem([5, 45]) },
           { messageTemplate: pickItem([null, "Please pay"]) },

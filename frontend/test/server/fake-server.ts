@@ -20,7 +20,7 @@ export function getRoute(url: string, init: RequestInit): string {
 }
 
 async function saveQrImage(records: SellerRecords, body: RequestInit["body"]) {
-  const file = (await new Response(body).formData()).get("file")
+  const [file]: unknown[] = (await new Response(body).formData()).getAll("file")
   if (!(file instanceof Blob)) throw new RouteError(422, "invalid_request")
   const bytes = Buffer.from(await file.arrayBuffer())
   if (!bytes.includes("PNG")) throw new RouteError(422, "invalid_image")
