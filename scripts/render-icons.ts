@@ -1,8 +1,8 @@
 import { chromium } from "@playwright/test"
 import { readFileSync } from "node:fs"
 import path from "node:path"
-import which from "which"
 
+import { findChromium } from "./chromium"
 import { FRONTEND_DIRECTORY } from "./paths"
 
 type Icon = { name: string; source: string; sizePx: number; scale: number; background?: string }
@@ -28,7 +28,7 @@ const ICONS: Icon[] = [
 
 async function renderIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: which.sync("chromium", { nothrow: true }) ?? undefined,
+    executablePath: findChromium(),
   })
   for (const { name, source, sizePx, scale, background = "none" } of ICONS) {
     const svg = readFileSync(path.join(ASSET_DIRECTORY, "source", `${source}.svg`), "utf8")

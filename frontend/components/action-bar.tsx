@@ -52,7 +52,11 @@ export function ActionTiles({ actions }: ActionsProps): ReactElement {
         <Tappable
           key={action.icon}
           onPress={action.onPress}
-          style={[styles.tile, action.tone === "green" && styles.green]}
+          style={[
+            styles.tile,
+            actions.length === 1 && styles.onlyTile,
+            action.tone === "green" && styles.green,
+          ]}
         >
           <ActionContent {...action} />
         </Tappable>
@@ -96,5 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  onlyTile: { flexDirection: "row", minHeight: MIN_TOUCH_TARGET },
   green: { borderColor: colors.greenSoft, backgroundColor: colors.greenSoft },
 }))

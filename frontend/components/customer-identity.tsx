@@ -11,7 +11,7 @@ export function CustomerIdentity({ name, detail, trailing }: CustomerIdentityPro
   return (
     <>
       <Avatar name={name} />
-      <SplitRow trailing={trailing}>
+      <SplitRow minLeadingWidth="42%" trailing={trailing}>
         <Column isFlexible>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {name}

@@ -10,7 +10,7 @@ import { Row } from "./layout"
 
 export function ItemCodeTag({ itemCode }: { itemCode: string }): ReactElement {
   return (
-    <AppText variant="captionStrong" numberOfLines={1} style={useStyles().tag}>
+    <AppText variant="captionStrong" numberOfLines={1} ellipsizeMode="head" style={useStyles().tag}>
       {itemCode}
     </AppText>
   )

@@ -32,13 +32,18 @@ export function Column({ gap, isFlexible, style, ...props }: LayoutProps): React
   )
 }
 
-type SplitRowProps = ViewProps & { trailing: ReactNode }
+type SplitRowProps = ViewProps & { trailing: ReactNode; minLeadingWidth?: `${number}%` }
 
 /** `trailing` keeps its full width, and moves to a line of its own when too little is left beside it. */
-export function SplitRow({ children, trailing, style }: SplitRowProps): ReactElement {
+export function SplitRow({
+  children,
+  trailing,
+  minLeadingWidth = "48%",
+  style,
+}: SplitRowProps): ReactElement {
   return (
     <View style={[styles.row, styles.split, style]}>
-      <View style={[styles.row, styles.leading]}>{children}</View>
+      <View style={[styles.row, styles.leading, { flexBasis: minLeadingWidth }]}>{children}</View>
       {trailing}
     </View>
   )
@@ -55,5 +60,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
   },
-  leading: { flexGrow: 1, flexShrink: 1, flexBasis: "40%", gap: SPACING.sm },
+  leading: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
 })

@@ -48,7 +48,7 @@ export function OrderSummary({ order, note }: OrderSummaryProps): ReactElement {
           </AppText>
         )}
       </SplitRow>
-      <SplitRow trailing={<StatusPill order={order} />}>
+      <SplitRow minLeadingWidth="54%" trailing={<StatusPill order={order} />}>
         <ItemLabel item={order} color="textMuted" />
       </SplitRow>
       {statusColor === "yellow" && <TimerBar timer={order} />}

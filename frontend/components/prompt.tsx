@@ -37,11 +37,17 @@ export function Prompt({ icon, tone, illustration, title, text }: PromptProps): 
 
 export function EmptyState({
   children,
+  icon,
+  tone,
+  illustration,
   ...promptProps
 }: PromptProps & { children?: ReactNode }): ReactElement {
   return (
     <View style={styles.emptyState}>
-      <Prompt {...promptProps} />
+      <Prompt
+        {...promptProps}
+        illustration={icon ? <IconDisc icon={icon} tone={tone} size={104} /> : illustration}
+      />
       {children}
     </View>
   )

@@ -5,7 +5,7 @@ import { Column } from "./layout"
 
 export function SheetTitle({ title, text }: { title: string; text?: string }): ReactElement {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={{ flexShrink: 1 }}>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import Animated, {
@@ -16,6 +16,7 @@ import { scheduleOnRN } from "react-native-worklets"
 import { createThemedStyles } from "@/providers/theme-provider"
 import { RADIUS, SPACING } from "@/theme/metrics"
 
+import { SheetContent } from "./sheet-content"
 import { useSnackbarInset } from "./use-snackbar-inset"
 
 type SheetProps = {
@@ -72,13 +73,7 @@ export function Sheet({ children, footer, onClose }: SheetProps): ReactElement {
             <View style={styles.handle} />
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetContent>{children}</SheetContent>
         <View style={styles.footer}>{footer}</View>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -96,7 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   handleArea: { alignItems: "center", paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   handle: { width: 38, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.fieldBorder },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

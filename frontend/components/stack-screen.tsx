@@ -95,7 +95,7 @@ export function ScrollContent({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: 10 },
   spacer: { width: MIN_TOUCH_TARGET },
   body: { flex: 1 },
   content: { gap: 10, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },

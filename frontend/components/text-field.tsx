@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react"
+import { use, useRef, useState, type ReactElement, type ReactNode, type Ref } from "react"
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native"
 
 import { createThemedStyles, useColors } from "@/providers/theme-provider"
@@ -8,6 +8,7 @@ import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/theme/typography"
 import { AppText } from "./app-text"
 import { FieldError } from "./field-error"
 import { Row } from "./layout"
+import { RevealFieldContext } from "./sheet-content"
 
 export type TextFieldProps = Omit<TextInputProps, "style"> & {
   ref?: Ref<TextInput>
@@ -35,9 +36,16 @@ export function TextField({
   const styles = useStyles()
   const colors = useColors()
   const [isFocused, setIsFocused] = useState(false)
+  const fieldRef = useRef<View>(null)
+  const revealField = use(RevealFieldContext)
+
+  function handleFocus(): void {
+    setIsFocused(true)
+    revealField(fieldRef.current)
+  }
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="caption" color="textMuted" numberOfLines={1}>
           {label}
@@ -51,7 +59,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}
         />

@@ -15,6 +15,9 @@ type TotalTilesProps = {
   pendingLabel: string
 }
 
+/** Two amounts longer than this do not fit side by side at the title size. */
+const MAX_TITLE_AMOUNT_LENGTH = 10
+
 export function TotalTiles({ totals, paidLabel, pendingLabel }: TotalTilesProps): ReactElement {
   const { formatPrice } = useFormatters()
   const tiles = [
@@ -31,6 +34,7 @@ export function TotalTiles({ totals, paidLabel, pendingLabel }: TotalTilesProps)
       amount: formatPrice(totals.pendingMinor, totals.currency),
     },
   ] as const
+  const hasLongAmount = tiles.some(({ amount }) => amount.length > MAX_TITLE_AMOUNT_LENGTH)
 
   return (
     <Row wraps style={styles.row}>
@@ -42,7 +46,7 @@ export function TotalTiles({ totals, paidLabel, pendingLabel }: TotalTilesProps)
               {label}
             </AppText>
           </Row>
-          <AppText variant="title" isTabular>
+          <AppText variant={hasLongAmount ? "heading" : "title"} isTabular>
             {amount}
           </AppText>
         </Card>

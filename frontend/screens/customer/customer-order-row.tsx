@@ -28,6 +28,7 @@ export function CustomerOrderRow({ order }: { order: PricedOrder }): ReactElemen
       style={rowStyles.row}
     >
       <SplitRow
+        minLeadingWidth="36%"
         trailing={
           <Row wraps style={styles.trailing}>
             <StatusPill order={order} />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
 import { Chip, ChipScroller } from "@/components/chip"
+import { CustomersIllustration } from "@/components/illustrations"
 import { EmptyState } from "@/components/prompt"
 import { TabScreen } from "@/components/tab-screen"
 import { useFormatters } from "@/providers/format-provider"
@@ -66,7 +67,7 @@ export function CustomersScreen(): ReactElement {
           onSelect={(customerId) => navigation.navigate("Customer", { customerId })}
           emptyState={
             <EmptyState
-              icon="people-outline"
+              illustration={<CustomersIllustration />}
               title={t("customers.emptyTitle")}
               text={t("customers.emptyText")}
             />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { ActionBar } from "@/components/action-bar"
 import { Banner } from "@/components/banner"
+import { CustomersIllustration } from "@/components/illustrations"
 import { PagedList } from "@/components/paged-list"
 import { EmptyState } from "@/components/prompt"
 import type { CustomerOrders } from "@/db/queries/customer-orders"
@@ -77,8 +78,7 @@ export function OwingCustomers({ unmessagedCount }: { unmessagedCount: number })
       renderRow={(group) => <OwingCustomerTile group={group} />}
       emptyState={
         <EmptyState
-          icon="checkmark-done"
-          tone="green"
+          illustration={<CustomersIllustration isChecked />}
           title={t("customers.nothingOwedTitle")}
           text={t("customers.nothingOwedText")}
         />

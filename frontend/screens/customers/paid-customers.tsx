@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native"
 
 import { ActionBar } from "@/components/action-bar"
 import { CARD_PADDING, SectionTitle } from "@/components/card"
+import { ParcelIllustration } from "@/components/illustrations"
 import { ItemLabel } from "@/components/item-label"
 import { Column, Row } from "@/components/layout"
 import { PagedList } from "@/components/paged-list"
@@ -60,7 +61,7 @@ export function PaidCustomers(): ReactElement {
       renderRow={(group) => <PaidCustomerTile group={group} />}
       emptyState={
         <EmptyState
-          icon="cube-outline"
+          illustration={<ParcelIllustration />}
           title={t("customers.nothingPaidTitle")}
           text={t("customers.nothingPaidText")}
         />

@@ -53,7 +53,10 @@ function OrderFacts({ overview }: { overview: OrderOverview }): ReactElement {
         <FactRow label={t("order.heldBy")} value={order.otherHolder.customerName} />
       )}
       {order.waitingNames.length > 0 && (
-        <FactRow label={t("order.nextInLine")} value={order.waitingNames.join(", ")} />
+        <FactRow
+          label={t(order.status === "waitlisted" ? "orders.status.waitlisted" : "order.nextInLine")}
+          value={order.waitingNames.join(", ")}
+        />
       )}
       {order.cancelReason ? <FactRow label={t("order.reason")} value={order.cancelReason} /> : null}
       {order.status !== "waitlisted" && (

@@ -20,8 +20,10 @@ export function ItemChips({
   const { t } = useTranslation()
   const { region } = useFormatters()
   const { draft, currency, changeDraft } = form
-  const price = parsePrice(draft.price, currency)
-  const isNewPrice = price.ok && !recentPricesMinor.includes(price.value)
+  const getPriceInput = (priceMinor: number) => formatPriceInput(priceMinor, currency, region)
+  const showsReadback =
+    parsePrice(draft.price, currency).ok &&
+    !recentPricesMinor.map(getPriceInput).includes(draft.price)
 
   function applyItemCode(itemCode: string): void {
     const hasDescription =
@@ -40,15 +42,15 @@ export function ItemChips({
         />
       )}
       <Column isFlexible />
-      {isNewPrice ? (
+      {showsReadback ? (
         <PriceReadback form={form} />
       ) : (
         recentPricesMinor.map((priceMinor) => (
           <Chip
             key={priceMinor}
             label={formatShortMoney(priceMinor, currency, region)}
-            isSelected={price.ok && price.value === priceMinor}
-            onPress={() => changeDraft({ price: formatPriceInput(priceMinor, currency, region) })}
+            isSelected={draft.price === getPriceInput(priceMinor)}
+            onPress={() => changeDraft({ price: getPriceInput(priceMinor) })}
           />
         ))
       )}

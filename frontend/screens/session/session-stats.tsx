@@ -50,6 +50,6 @@ export function SessionStats({ session }: { session: SessionSummary }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  card: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   stat: { flexGrow: 1 },
 })

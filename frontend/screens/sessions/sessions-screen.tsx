@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { SectionTitle } from "@/components/card"
+import { StreamIllustration } from "@/components/illustrations"
 import { Column } from "@/components/layout"
 import { PagedList } from "@/components/paged-list"
 import { EmptyState } from "@/components/prompt"
@@ -50,7 +51,7 @@ export function SessionsScreen(): ReactElement {
         renderRow={renderSession}
         emptyState={
           <EmptyState
-            icon="albums-outline"
+            illustration={<StreamIllustration />}
             title={t("sessions.emptyTitle")}
             text={t("sessions.emptyText")}
           />

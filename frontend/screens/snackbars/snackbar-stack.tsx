@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast from "react-native-toast-message"
 
 import { Snackbar } from "@/components/snackbar"
+import { TapGuard, useIsLayoutChanging } from "@/components/tap-guard"
 import { useSnackbarStore } from "@/providers/app-stores-provider"
 import { SPACING } from "@/theme/metrics"
 
@@ -20,6 +21,8 @@ export function SnackbarStack({ undoSnackbars }: { undoSnackbars: ReactElement[]
   const keyboardHeight = useKeyboardState((state) => state.height)
   const availableHeight = useWindowDimensions().height - useSafeAreaInsets().top
   const [stackHeight, setStackHeight] = useState(0)
+  // A double tap on Undo must not also undo the action whose snackbar takes its position.
+  const hasJustChanged = useIsLayoutChanging(undoSnackbars.map(({ key }) => key).join())
 
   const isEmpty = notice === null && undoSnackbars.length === 0
   const bottomOffset = Math.min(
@@ -49,6 +52,7 @@ export function SnackbarStack({ undoSnackbars }: { undoSnackbars: ReactElement[]
         <Snackbar icon={NOTICE_ICONS[notice.kind]} text={notice.text} action={noticeAction} />
       )}
       {undoSnackbars}
+      {hasJustChanged && <TapGuard />}
     </View>
   )
 
