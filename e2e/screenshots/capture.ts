@@ -4,7 +4,7 @@ import { OUTPUT_DIRECTORY } from "../support/environment"
 import type { Phone } from "../support/phone"
 
 /** Longer than any animation and than the tap guard. */
-const SETTLE_DELAY_MS = 600
+const SETTLE_DELAY_MS = 1000
 
 export type Capture = (name: string) => Promise<void>
 
