@@ -81,12 +81,7 @@ export const ENVIRONMENT_STEPS: Record<string, Step> = {
     },
   },
 
-  createBackup: {
-    weight: 3,
-    run({ simulation }) {
-      simulation.restoreBackup = simulation.server.createBackup?.(simulation.email)
-    },
-  },
+  createBackup: { weight: 3, run: ({ simulation }) => simulation.createBackup() },
 
   restoreBackup: { weight: 3, run: ({ simulation }) => simulation.restoreBackup?.() },
 }

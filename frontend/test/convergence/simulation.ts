@@ -43,7 +43,13 @@ export class Simulation {
   constructor(
     readonly server: TestServer,
     private readonly seed: number,
-  ) {}
+  ) {
+    this.createBackup()
+  }
+
+  createBackup(): void {
+    this.restoreBackup = this.server.createBackup?.(this.email)
+  }
 
   async addDevice(): Promise<Device> {
     const link = new FaultyLink(this.server.transport)
