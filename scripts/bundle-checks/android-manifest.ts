@@ -1,4 +1,4 @@
-import { AndroidConfig } from "expo/config-plugins"
+import { AndroidConfig } from "@expo/config-plugins"
 import assert from "node:assert/strict"
 import path from "node:path"
 
