@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type BrowserContext } from "@playwright/test"
 
 import { Phone } from "./phone"
-import { Scenario } from "./scenario"
+import { Scenario, type OrderFields } from "./scenario"
 import { ServerAccount } from "./server-account"
 
 type Fixtures = {
@@ -12,6 +12,8 @@ type Fixtures = {
   secondPhone: Phone
   /** Pushes `scenario` to the server and signs `phone` in. */
   startApp: () => Promise<void>
+  /** Like `startApp`, for a seller in the United States whose open session holds `orders`. */
+  startStream: (...orders: OrderFields[]) => Promise<void>
 }
 
 async function providePhone(
@@ -43,6 +45,15 @@ export const test = baseTest.extend<Fixtures>({
     provide(async () => {
       await account.syncRecords(scenario.changes)
       await phone.signIn(account.email)
+    }),
+
+  startStream: ({ scenario, phone, startApp }, provide) =>
+    provide(async (...orders) => {
+      scenario.setSettings({ phoneRegion: "US", currency: "USD" })
+      const session = scenario.addSession()
+      for (const order of orders) scenario.addOrder(session, order)
+      await startApp()
+      await expect(phone.getHeading(session.title)).toBeVisible()
     }),
 })
 

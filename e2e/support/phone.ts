@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test"
 
-import type { PreviewAlert, PreviewEvent } from "@/dev/preview-api"
+import type { PreviewAlert, PreviewEvent, PreviewSwitches } from "@/dev/preview-api"
 import { createI18n, resolveLanguage, type Translate } from "@/locales"
 
 import { receiveCode } from "./mailbox"
@@ -44,8 +44,34 @@ export class Phone {
     return this.page.locator("#root").getByText(text).filter({ visible: true })
   }
 
-  getOrderTile(text: string): Locator {
+  getOrderTile(text?: string): Locator {
     return this.page.getByTestId("order").filter({ hasText: text, visible: true })
+  }
+
+  /** Sorted from top to bottom: a list reuses its cells, so the DOM order differs. */
+  listOrderTexts(): Promise<string[]> {
+    return this.getOrderTile().evaluateAll((tiles: HTMLElement[]) =>
+      tiles
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((tile) => tile.innerText),
+    )
+  }
+
+  getCustomerTile(text?: string): Locator {
+    return this.page.getByTestId("customer").filter({ hasText: text, visible: true })
+  }
+
+  /** For a total or a fact, which a screen reader gets as "label: value". */
+  getFact(text: string): Locator {
+    return this.page.getByLabel(text, { exact: true }).filter({ visible: true })
+  }
+
+  getOption(text: string): Locator {
+    return this.page.getByRole("radio", { name: text })
+  }
+
+  getCheckbox(text: string): Locator {
+    return this.page.getByRole("checkbox", { name: text })
   }
 
   async tapButton(name: string | RegExp): Promise<void> {
@@ -54,6 +80,29 @@ export class Phone {
 
   async openTab(name: "Orders" | "Customers" | "Sessions" | "Settings"): Promise<void> {
     await this.page.getByRole("tab", { name: this.translate(`common.tabs.${name}`) }).click()
+  }
+
+  async openOrder(text: string): Promise<void> {
+    await this.getOrderTile(text).getByRole("button").first().click()
+  }
+
+  async openCustomer(name: string): Promise<void> {
+    await this.openTab("Customers")
+    await this.getCustomerTile(name).getByRole("button").first().click()
+  }
+
+  async openSetting(label: string): Promise<void> {
+    await this.openTab("Settings")
+    await this.getButtonContaining(label).click()
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    await this.page.context().setOffline(isOffline)
+  }
+
+  /** Jumps ahead by `duration`, given as "mm:ss", and fires the timers that became due. */
+  async advanceClock(duration: string): Promise<void> {
+    await this.page.clock.fastForward(duration)
   }
 
   async goBack(): Promise<void> {
@@ -90,6 +139,18 @@ export class Phone {
       if (text !== undefined)
         await this.getField(this.translate(`quickAdd.fields.${field}`)).fill(text)
     }
+  }
+
+  /** Logs `claim` from Orders, and returns there. */
+  async addClaim(claim: Claim): Promise<void> {
+    await this.tapButton(this.translate("quickAdd.title"))
+    await this.fillClaim(claim)
+    await this.tapButton(this.translate("quickAdd.saveAndClose"))
+    await expect(this.getButton(this.translate("quickAdd.title"))).toBeVisible()
+  }
+
+  async setSwitches(changes: Partial<PreviewSwitches>): Promise<void> {
+    await this.page.evaluate((switches) => window.preview.setSwitches(switches), changes)
   }
 
   getScheduledAlerts(): Promise<PreviewAlert[]> {

@@ -12,7 +12,7 @@ import type { components } from "@/services/api/schema.generated"
 
 type SettingsRecord = components["schemas"]["SettingsRecord"]
 
-type OrderFields = Partial<Order> &
+export type OrderFields = Partial<Order> &
   Pick<Order, "customerName" | "itemDescription"> & {
     /** Negative for a late order. */
     minutesLeft?: number

@@ -17,18 +17,36 @@ export class ServerAccount {
 
   /** Pushes `changes` and returns the first page of what the server then holds. */
   async syncRecords(changes: Schemas["SyncChanges"] = {}): Promise<Schemas["SyncRecords"]> {
-    this.accessToken ??= await this.signIn()
     const { data, error } = await client.POST("/sync", {
-      headers: { Authorization: `Bearer ${this.accessToken}` },
+      headers: await this.getHeaders(),
       body: { cursor: null, changes },
     })
     if (error) throw new Error(`POST /sync failed: ${JSON.stringify(error)}`)
     return data.records
   }
 
+  /** Also revokes the tokens of every phone. */
+  async setPassword(password: string): Promise<void> {
+    const { error } = await client.PUT("/account/password", {
+      headers: await this.getHeaders(),
+      body: { code: await this.requestCode(), password },
+    })
+    if (error) throw new Error(`PUT /account/password failed: ${error.message}`)
+  }
+
+  private async getHeaders(): Promise<{ Authorization: string }> {
+    this.accessToken ??= await this.signIn()
+    return { Authorization: `Bearer ${this.accessToken}` }
+  }
+
+  private requestCode(): Promise<string> {
+    const { email } = this
+    return receiveCode(email, () => client.POST("/auth/code", { body: { email } }))
+  }
+
   private async signIn(): Promise<string> {
     const { email } = this
-    const code = await receiveCode(email, () => client.POST("/auth/code", { body: { email } }))
+    const code = await this.requestCode()
     const { data, error } = await client.POST("/auth/verify", { body: { email, code } })
     if (error) throw new Error(`POST /auth/verify failed: ${error.message}`)
     return data.accessToken
