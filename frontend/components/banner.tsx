@@ -10,6 +10,7 @@ import { Icon, type IconName } from "./icon"
 import { Column, SplitRow } from "./layout"
 import type { Action } from "./tappable"
 import { TextButton } from "./text-button"
+import { useAnnouncement } from "./use-announcement"
 
 type BannerProps = {
   tone: Tone
@@ -30,6 +31,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const backgroundColor = useColors()[`${tone}Soft`]
   const color = `${tone}Text` as const
+  useAnnouncement(title)
   return (
     <SplitRow
       style={[styles.banner, { backgroundColor }]}

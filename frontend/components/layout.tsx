@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
   },
-  leading: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
+  // No flexShrink: Yoga ignores the basis of a sole child that both grows and shrinks.
+  leading: { flexGrow: 1, gap: SPACING.sm },
 })

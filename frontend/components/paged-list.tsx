@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
-import { createContext, use, type ReactElement } from "react"
+import { createContext, use, useState, type ReactElement } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
 import Animated, { LinearTransition } from "react-native-reanimated"
 
@@ -37,9 +37,11 @@ export function PagedList<Row>({
   renderRow,
   layoutVersion = 0,
 }: PagedListProps<Row>): ReactElement {
+  // A banner that appears in the header moves every row.
+  const [headerHeight, setHeaderHeight] = useState(0)
   const rowKeys = page.rows?.map(getRowKey) ?? []
   const isResorting = useIsLayoutChanging(
-    rowKeys.length > 0 ? [layoutVersion, ...rowKeys].join() : "",
+    rowKeys.length > 0 ? [layoutVersion, headerHeight, ...rowKeys].join() : "",
   )
 
   return (
@@ -54,7 +56,14 @@ export function PagedList<Row>({
             </RowKeyContext>
           )}
           CellRendererComponent={MovingCell}
-          ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+          ListHeaderComponent={
+            <View
+              onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+              style={header && styles.header}
+            >
+              {header}
+            </View>
+          }
           ListEmptyComponent={
             <View style={styles.row}>{page.rows ? emptyState : <Skeleton />}</View>
           }

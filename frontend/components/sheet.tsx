@@ -17,6 +17,7 @@ import { createThemedStyles } from "@/providers/theme-provider"
 import { RADIUS, SPACING } from "@/theme/metrics"
 
 import { SheetContent } from "./sheet-content"
+import { useAndroidBackButton } from "./use-android-back-button"
 import { useSnackbarInset } from "./use-snackbar-inset"
 
 type SheetProps = {
@@ -49,6 +50,7 @@ export function Sheet({ children, footer, onClose }: SheetProps): ReactElement {
       offset.set(withTiming(0, SLIDE_TIMING))
     })
 
+  useAndroidBackButton(closeSheet)
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset])
 
   return (

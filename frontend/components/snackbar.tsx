@@ -12,13 +12,14 @@ import { useAnnouncement } from "./use-announcement"
 
 type SnackbarProps = { icon: IconName; text: string; action?: Action }
 
+/** Its button is not cancelable, because the toast host would take over any touch that moves a little. */
 export function Snackbar({ icon, text, action }: SnackbarProps): ReactElement {
   const styles = useStyles()
   useAnnouncement(text)
   return (
     <SplitRow
       style={styles.snackbar}
-      trailing={action && <TextButton {...action} color="inversePrimary" />}
+      trailing={action && <TextButton {...action} color="inversePrimary" cancelable={false} />}
     >
       <Icon name={icon} size={20} color="inverseText" />
       <AppText

@@ -8,16 +8,16 @@ import { AppText } from "./app-text"
 import { Icon, type IconName } from "./icon"
 import { Tappable, type Action } from "./tappable"
 
-type TextButtonProps = Action & { icon?: IconName; color?: ColorName }
+type TextButtonProps = Action & { icon?: IconName; color?: ColorName; cancelable?: boolean }
 
 export function TextButton({
   label,
-  onPress,
   icon,
   color = "primaryText",
+  ...pressProps
 }: TextButtonProps): ReactElement {
   return (
-    <Tappable onPress={onPress} hitSlop={SPACING.sm} style={styles.button}>
+    <Tappable {...pressProps} hitSlop={SPACING.sm} style={styles.button}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="label" color={color}>
         {label}

@@ -6,6 +6,8 @@ export const messages = {
   sendReceipt: "Send receipt",
   textLabel: "Message text",
   tapToEdit: "Tap to edit",
+  editOutdated:
+    "The order changed after you edited this text. Correct the text or reset it before you send.",
   resetText: "Reset text",
   copy: "Copy",
   itemsTitle: "Items in this message",

@@ -8,6 +8,8 @@ export const messages: Translations["messages"] = {
   sendReceipt: "Enviar recibo",
   textLabel: "Texto del mensaje",
   tapToEdit: "Toca para editar",
+  editOutdated:
+    "El pedido cambió después de que editaste este texto. Corrígelo o restablécelo antes de enviar.",
   resetText: "Restablecer texto",
   copy: "Copiar",
   itemsTitle: "Artículos de este mensaje",

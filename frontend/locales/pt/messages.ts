@@ -8,6 +8,8 @@ export const messages: Translations["messages"] = {
   sendReceipt: "Enviar recibo",
   textLabel: "Texto da mensagem",
   tapToEdit: "Toque para editar",
+  editOutdated:
+    "O pedido mudou depois que você editou este texto. Corrija ou restaure antes de enviar.",
   resetText: "Restaurar texto",
   copy: "Copiar",
   itemsTitle: "Itens desta mensagem",

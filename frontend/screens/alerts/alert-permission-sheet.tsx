@@ -8,7 +8,6 @@ import { Logo } from "@/components/logo"
 import { getAlertText } from "@/lib/alert-text"
 import { buildExampleOrders } from "@/lib/example-orders"
 import type { ScreenProps } from "@/navigation/routes"
-import { useServices } from "@/providers/app-stores-provider"
 import { useFormatters } from "@/providers/format-provider"
 import { useSeller } from "@/providers/seller-provider"
 import { createThemedStyles } from "@/providers/theme-provider"
@@ -16,6 +15,8 @@ import { useAsyncAction } from "@/providers/use-async-action"
 import { useStackNavigation } from "@/providers/use-stack-navigation"
 import { useFinishSessionStart } from "@/screens/session/use-start-session"
 import { SPACING } from "@/theme/metrics"
+
+import { useRequestAlertPermission } from "./use-enable-alerts"
 
 function ExampleAlert(): ReactElement {
   const { t } = useTranslation()
@@ -42,14 +43,11 @@ function ExampleAlert(): ReactElement {
 export function AlertPermissionSheet({ route }: ScreenProps<"AlertPermission">): ReactElement {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
-  const { alertAccess } = useServices()
-  const { alerts } = useSeller()
+  const requestAlertPermission = useRequestAlertPermission()
   const finishSessionStart = useFinishSessionStart(route.params)
 
   const requestPermission = useAsyncAction(async () => {
-    await alerts.getState().requestPermission()
-    const offersExactAlarms =
-      alerts.getState().permission === "granted" && alertAccess.hasExactAlarmSetting
+    const offersExactAlarms = await requestAlertPermission()
     if (offersExactAlarms) navigation.replace("ExactAlarms", route.params)
     else finishSessionStart()
   }, t("alerts.enableFailed"))

@@ -54,7 +54,7 @@ export function MessageFooter({
   function getSendProps(method: SendMethod): Omit<ButtonProps, "label"> {
     return {
       icon: method === "chat" ? "logo-whatsapp" : "share-outline",
-      isDisabled: message.text === "",
+      isDisabled: !message.canSend,
       onPress: () => sender.sendMessage(method),
     }
   }

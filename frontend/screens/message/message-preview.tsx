@@ -13,8 +13,8 @@ import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/theme/typography"
 type MessagePreviewProps = {
   text: string
   isEdited: boolean
-  /** Null discards the edit. */
-  onEdit(text: string | null): void
+  onEdit(text: string): void
+  onReset(): void
   onCopy(): void
 }
 
@@ -22,6 +22,7 @@ export function MessagePreview({
   text,
   isEdited,
   onEdit,
+  onReset,
   onCopy,
 }: MessagePreviewProps): ReactElement {
   const { t } = useTranslation()
@@ -52,7 +53,7 @@ export function MessagePreview({
             icon="arrow-undo-outline"
             color="textMuted"
             label={t("messages.resetText")}
-            onPress={() => onEdit(null)}
+            onPress={onReset}
           />
         ) : (
           <TextButton

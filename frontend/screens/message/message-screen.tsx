@@ -42,7 +42,7 @@ function MessageComposer({
   const kind = useClock((now) =>
     getMessageKind(isNonEmpty(selectedOrders) ? selectedOrders : orders, events, now),
   )
-  const [editedText, setEditedText] = useState<string | null>(null)
+  const [edit, setEdit] = useState<{ text: string; generatedText: string } | null>(null)
 
   const generatedText = isNonEmpty(selectedOrders)
     ? buildPaymentMessage(getMessageTemplate(kind, settings.messageTemplate, t), {
@@ -53,11 +53,19 @@ function MessageComposer({
         formatDeadline: formatTime,
       })
     : ""
-  const text = editedText ?? generatedText
+  const text = edit?.text ?? generatedText
+  // An edited text no longer follows the orders, so it could quote an old total or deadline.
+  const isOutdated = edit !== null && edit.generatedText !== generatedText
   const qrPngBase64 = kind === "receipt" ? null : savedQrPngBase64
-  const message = { text: text.trim(), orderIds: selectedIds, phone: customer.phone, qrPngBase64 }
+  const message = {
+    text,
+    canSend: text.trim() !== "" && !isOutdated,
+    orderIds: selectedIds,
+    phone: customer.phone,
+    qrPngBase64,
+  }
   const sender = useMessageSender(message)
-  const { discardPrompt } = useDiscardPrompt(editedText !== null && sender.progress === "unsent")
+  const { discardPrompt } = useDiscardPrompt(edit !== null && sender.progress === "unsent")
 
   return (
     <>
@@ -84,10 +92,12 @@ function MessageComposer({
               }}
             />
           )}
+          {isOutdated && <Banner tone="yellow" icon="warning" text={t("messages.editOutdated")} />}
           <MessagePreview
             text={text}
-            isEdited={editedText !== null}
-            onEdit={setEditedText}
+            isEdited={edit !== null}
+            onEdit={(newText) => setEdit({ text: newText, generatedText })}
+            onReset={() => setEdit(null)}
             onCopy={() => sender.sendMessage("copy")}
           />
           {kind !== "receipt" && (

@@ -12,6 +12,7 @@ export type SendMethod = "chat" | "qr" | "copy" | "shareText"
 
 export type OutgoingMessage = {
   text: string
+  canSend: boolean
   orderIds: string[]
   phone: string | null
   qrPngBase64: string | null
@@ -25,6 +26,7 @@ export type MessageSender = {
 
 export function useMessageSender({
   text,
+  canSend,
   orderIds,
   phone,
   qrPngBase64,
@@ -58,6 +60,7 @@ export function useMessageSender({
   }
 
   const sendMessage = useAsyncAction(async (method: SendMethod) => {
+    if (!canSend) return
     const newProgress = await handOverMessage(method)
     if (progress === "unsent") await actions.markMessageSent(orderIds)
     setProgress(newProgress)

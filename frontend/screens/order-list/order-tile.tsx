@@ -42,8 +42,11 @@ export const OrderTile = memo(function OrderTile({
 
   const isSwiped = swipedOrderId === order.id && isPending(order)
   useEffect(() => {
-    if (!isSwiped) swipeableRef.current?.reset()
-  }, [isSwiped])
+    if (isSwiped || swipedOrderId === null) return
+    // reset() skips the animation, but only close() lets the row take taps again.
+    swipeableRef.current?.reset()
+    swipeableRef.current?.close()
+  }, [isSwiped, swipedOrderId])
 
   const closingSwipeActions = swipeActions.map((action) => ({
     ...action,

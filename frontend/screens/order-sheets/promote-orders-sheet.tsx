@@ -15,9 +15,9 @@ import { useStackNavigation } from "@/providers/use-stack-navigation"
 import { DuplicateWarning } from "@/screens/order-form/duplicate-warning"
 import type { Duplicate } from "@/store/claim-actions"
 
-type PromotionPromptProps = { order: ListedOrder; onDone(): void }
+type PromotionPromptProps = { order: ListedOrder; isLast: boolean; onDone(): void }
 
-function PromotionPrompt({ order, onDone }: PromotionPromptProps): ReactElement {
+function PromotionPrompt({ order, isLast, onDone }: PromotionPromptProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const { device } = useServices()
@@ -42,12 +42,17 @@ function PromotionPrompt({ order, onDone }: PromotionPromptProps): ReactElement 
     if (result.outcome === "unavailable")
       return showNotice({ kind: "error", text: t("order.unavailable") })
     device.playHaptic("success")
+    if (!isLast) return
     showNotice({
       kind: "success",
       text: t("order.tellPromoted", { name }),
       action: {
         label: t("messages.send"),
-        onPress: () => navigation.navigate("Message", { scope: { orderId: order.id } }),
+        onPress() {
+          // On iOS, a screen that opens above a sheet would cover the snackbars.
+          navigation.popTo("Tabs")
+          navigation.navigate("Message", { scope: { orderId: order.id } })
+        },
       },
     })
   })
@@ -90,5 +95,7 @@ export function PromoteOrdersSheet({ route }: ScreenProps<"PromoteOrders">): Rea
   if (overview === undefined) return null
   if (overview === null)
     return <NoticeSheet icon="trash-outline" tone="grey" title={t("order.deletedTitle")} />
-  return <PromotionPrompt order={overview.order} onDone={showNextOrder} />
+  return (
+    <PromotionPrompt order={overview.order} isLast={orderIds.length === 0} onDone={showNextOrder} />
+  )
 }
