@@ -38,7 +38,7 @@ export const ENVIRONMENT_STEPS: Record<string, Step> = {
 
   // Expires Undo offers, requests, backoffs and, at the longest, access tokens.
   advanceTime: {
-    weight: 5,
+    weight: 9,
     run: ({ pickItem }) => jest.advanceTimersByTime(pickItem([1, 2_000, 11_000, 31_000, 960_000])),
   },
 
@@ -83,5 +83,15 @@ export const ENVIRONMENT_STEPS: Record<string, Step> = {
 
   createBackup: { weight: 3, run: ({ simulation }) => simulation.createBackup() },
 
-  restoreBackup: { weight: 3, run: ({ simulation }) => simulation.restoreBackup?.() },
+  restoreBackup: {
+    weight: 4,
+    async run(context) {
+      const { phone, simulation } = context
+      if (!simulation.restoreBackup) return
+      // A restore matters only for changes that the server has acknowledged.
+      await phone.store.undo.getState().expireAllEntries()
+      await completeSync(context)
+      simulation.restoreBackup()
+    },
+  },
 }
