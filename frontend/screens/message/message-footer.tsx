@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { Banner } from "@/components/banner"
 import { Button, type ButtonProps } from "@/components/button"
+import { TapGuard, useIsLayoutChanging } from "@/components/tap-guard"
 import { useSeller } from "@/providers/seller-provider"
 import { useDatabaseQuery } from "@/providers/use-database-query"
 import { useStackNavigation } from "@/providers/use-stack-navigation"
@@ -20,14 +21,8 @@ function NextCustomerButton(): ReactElement {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const next = useDatabaseQuery(useSeller().queries.findNextUnmessagedCustomer())
-  if (!next)
-    return (
-      <Button
-        label={t("common.done")}
-        isDisabled={next === undefined}
-        onPress={() => navigation.goBack()}
-      />
-    )
+  if (next === undefined) return <Button label={t("common.loading")} isLoading onPress={() => {}} />
+  if (next === null) return <Button label={t("common.done")} onPress={() => navigation.goBack()} />
 
   const params = {
     scope: { orderIds: next.orders.map((order) => order.id) },
@@ -42,7 +37,7 @@ function NextCustomerButton(): ReactElement {
   )
 }
 
-export function MessageFooter({
+function MessageButtons({
   message,
   sender,
   customerId,
@@ -104,6 +99,17 @@ export function MessageFooter({
         {...getSendProps("chat")}
         label={t(message.phone ? "messages.openChat" : "messages.pickChat")}
       />
+    </>
+  )
+}
+
+export function MessageFooter(props: MessageFooterProps): ReactElement {
+  // The next step's button takes the position of the one that was just tapped.
+  const hasJustChanged = useIsLayoutChanging(props.sender.progress)
+  return (
+    <>
+      <MessageButtons {...props} />
+      {hasJustChanged && <TapGuard />}
     </>
   )
 }

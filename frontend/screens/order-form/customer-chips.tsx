@@ -10,17 +10,25 @@ import type { CustomerSummary } from "@/db/queries/customers"
 import { getNameKey } from "@/lib/text"
 import { MIN_TOUCH_TARGET } from "@/theme/metrics"
 
-import type { OrderForm } from "./use-order-form"
-
 /** With fewer suggestions than this, one row shows them all. */
 const MIN_COUNT_FOR_TWO_ROWS = 4
 
-type CustomerChipsProps = { form: OrderForm; customers: CustomerSummary[] }
+type CustomerChipsProps = {
+  customers: CustomerSummary[]
+  customerName: string
+  isSearching: boolean
+  onPick(name: string): void
+}
 
-export function CustomerChips({ form, customers }: CustomerChipsProps): ReactElement {
+export function CustomerChips({
+  customers,
+  customerName,
+  isSearching,
+  onPick,
+}: CustomerChipsProps): ReactElement {
   const { t } = useTranslation()
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible)
-  const typedKey = getNameKey(form.draft.customerName)
+  const typedKey = getNameKey(customerName)
 
   function getDetail({
     neverPaidCount,
@@ -28,7 +36,7 @@ export function CustomerChips({ form, customers }: CustomerChipsProps): ReactEle
     paidCount,
   }: CustomerSummary): string | undefined {
     if (neverPaidCount > 0) return t("customers.neverPaidCount", { count: neverPaidCount })
-    if (typedKey === "") return undefined
+    if (!isSearching) return undefined
     if (pendingCount > 0) return t("common.itemCount", { count: pendingCount })
     return paidCount > 0 ? t("sessions.paidCount", { count: paidCount }) : undefined
   }
@@ -40,7 +48,7 @@ export function CustomerChips({ form, customers }: CustomerChipsProps): ReactEle
       detail={getDetail(customer)}
       detailColor={customer.neverPaidCount > 0 ? "redText" : undefined}
       isSelected={getNameKey(customer.name) === typedKey}
-      onPress={() => form.changeDraft({ customerName: customer.name })}
+      onPress={() => onPick(customer.name)}
     />
   ))
 
@@ -57,7 +65,7 @@ export function CustomerChips({ form, customers }: CustomerChipsProps): ReactEle
             {chips.filter((_chip, index) => index % rowCount === rowIndex)}
             {chips.length === 0 && rowIndex === 0 && (
               <AppText variant="caption" color="textMuted">
-                {t(typedKey === "" ? "quickAdd.noCustomersYet" : "quickAdd.newCustomer")}
+                {t(isSearching ? "quickAdd.newCustomer" : "quickAdd.noCustomersYet")}
               </AppText>
             )}
           </Row>

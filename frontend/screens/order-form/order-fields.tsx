@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode, type RefObject } from "react"
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, type TextInput } from "react-native"
 
@@ -40,12 +40,18 @@ export function OrderFields({
   const priceRef = useRef<TextInput>(null)
   const customerRef = useRef<TextInput>(null)
   const { customerName } = form.draft
-  const customers = useDatabaseQuery(
-    useSeller().queries.searchCustomers(customerName, SUGGESTION_COUNT),
-  )
+  // The suggestions stay as they were after a tap on one, so that a wrong tap is one tap to correct.
+  const [lastPick, setLastPick] = useState({ name: "", query: "" })
+  const query = customerName === lastPick.name ? lastPick.query : customerName
+  const customers = useDatabaseQuery(useSeller().queries.searchCustomers(query, SUGGESTION_COUNT))
   const savedPhone = customers?.find(
     ({ name }) => getNameKey(name) === getNameKey(customerName),
   )?.phone
+
+  function pickCustomer(name: string): void {
+    setLastPick({ name, query })
+    form.changeDraft({ customerName: name })
+  }
 
   function getFieldProps(field: keyof OrderDraft): TextFieldProps {
     return {
@@ -114,7 +120,14 @@ export function OrderFields({
         <FieldError message={form.errors.customerName} />
         <FieldError message={form.errors.phone} />
       </Column>
-      {customers && !form.duplicate && <CustomerChips form={form} customers={customers} />}
+      {customers && !form.duplicate && (
+        <CustomerChips
+          customerName={customerName}
+          isSearching={query !== ""}
+          onPick={pickCustomer}
+          customers={customers}
+        />
+      )}
     </>
   )
 }

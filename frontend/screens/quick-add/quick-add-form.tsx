@@ -21,12 +21,9 @@ import { useOrderForm } from "@/screens/order-form/use-order-form"
 import { ItemChips } from "./item-chips"
 import { LastItemBanner } from "./last-item-banner"
 import { QuickAddButtons, type SaveOptions } from "./quick-add-buttons"
+import { useItemCopy } from "./use-item-copy"
 
 type QuickAddFormProps = { session: SessionSummary; sourceOrder: PricedOrder | undefined }
-
-function hasSameItem(first: OrderDraft, second: OrderDraft): boolean {
-  return first.itemCode === second.itemCode && first.itemDescription === second.itemDescription
-}
 
 /** A copy of `sourceOrder` gets a draft of its own, so that a half-typed claim is not overwritten. */
 function useDraftStore(
@@ -47,34 +44,14 @@ export function QuickAddForm({ session, sourceOrder }: QuickAddFormProps): React
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const { actions, queries } = useSeller()
-  const { region } = useFormatters()
   const form = useOrderForm(useDraftStore(sourceOrder, session.currency), session.currency)
   const { draft, duplicate } = form
+  const { awaitedOrder, copyItem, clearForm } = useItemCopy(form)
   const itemRef = useRef<TextInput>(null)
   const [savedOrder, setSavedOrder] = useState<Order | null>(null)
 
   const suggestions = useDatabaseQuery(queries.getItemSuggestions(session.id))
   const heldOrder = useDatabaseQuery(queries.findContestedOrder(session.id, draft.itemDescription))
-
-  // "Also wants it" applies for as long as the form still names that order's item.
-  const [copiedOrder, setCopiedOrder] = useState<PricedOrder | null>(null)
-  const awaitedOrder =
-    copiedOrder && hasSameItem(draft, buildOrderDraft(copiedOrder, region)) ? copiedOrder : null
-
-  function copyItem(sessionOrder: Order): void {
-    const order = { ...sessionOrder, currency: session.currency }
-    form.changeDraft({
-      ...buildOrderDraft(order, region),
-      customerName: draft.customerName,
-      phone: draft.phone,
-    })
-    setCopiedOrder(order)
-  }
-
-  function clearForm(): void {
-    form.changeDraft(EMPTY_ORDER_DRAFT)
-    setCopiedOrder(null)
-  }
 
   // A duplicate warning interrupts "Save & close", and its buttons then finish that.
   const closesAfterSaveRef = useRef(false)
