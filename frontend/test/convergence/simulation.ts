@@ -18,7 +18,7 @@ export type Device = { phone: TestPhone; link: FaultyLink }
 
 const MAX_MESSAGES_PER_SYNC = 2_000
 
-export async function deliverAllMessages({ link }: Device): Promise<void> {
+async function deliverAllMessages({ link }: Device): Promise<void> {
   for (let messageCount = 0; messageCount < MAX_MESSAGES_PER_SYNC; messageCount += 1) {
     await waitUntilIdle()
     if (link.isIdle) return
