@@ -105,3 +105,14 @@ it("puts its image back on a restored server", async () => {
   await phone.store.sync.syncNow()
   expect(server.getRecords(EMAIL).qrPngBase64).toBe(SECOND_IMAGE)
 })
+
+it("sends an order while an upload is still running", async () => {
+  const { phone } = await signInPhone()
+  phone.interceptNextRequest("PUT /account/qr-image", () => new Promise(() => {}))
+  await phone.store.actions.setQrImage(FIRST_IMAGE)
+  await waitUntilIdle()
+
+  await phone.createOrder()
+
+  expect(await phone.selectValues("select record_type from outbox")).toEqual(["qrImage"])
+})

@@ -1,10 +1,10 @@
-import { getSyncState } from "@/db/singletons"
 import { markRowFailed } from "@/db/sync/outbox-results"
 import {
   acknowledgeQrUpload,
   findQrDownload,
   findQrUpload,
   saveQrDownload,
+  type QrDownload,
 } from "@/db/sync/qr-transfers"
 import { hasErrorCode } from "@/services/api/request-error"
 
@@ -48,9 +48,11 @@ export async function pushQrImage(context: SyncContext): Promise<void> {
   reportChange()
 }
 
-/** A download does not name its hash, so it is trusted only if the settings stayed the same. */
-async function mayHaveSettingsChanged(context: SyncContext): Promise<boolean> {
-  const { cursor } = await context.database.read(getSyncState)
+/** True when the download's hash may be outdated, as it is after this phone's own upload. */
+async function mayHaveSettingsChanged(
+  context: SyncContext,
+  { cursor }: QrDownload,
+): Promise<boolean> {
   const { records, hasMore } = await context.authorizeRequest((accessToken) =>
     context.gateway.syncRecords(accessToken, { cursor }),
   )
@@ -61,8 +63,10 @@ export async function pullQrImage(context: SyncContext): Promise<void> {
   const { database, reportChange } = context
   const download = await database.read(findQrDownload)
   if (!download) return
+  if (await mayHaveSettingsChanged(context, download)) return context.syncRecords()
   const pngBase64 = download.hash === null ? null : await fetchImage(context)
-  if (pngBase64 !== null && (await mayHaveSettingsChanged(context))) return context.requestSync()
+  // A download does not name its hash, so it is trusted only if the settings stayed the same.
+  if (await mayHaveSettingsChanged(context, download)) return context.syncRecords()
   await database.write((tx) => saveQrDownload(tx, download, pngBase64))
   reportChange()
 }

@@ -10,6 +10,6 @@ export type SyncContext = {
   getNow(): number
   /** Call after a commit that changed records, the QR image or the outbox. */
   reportChange(): void
-  /** Repeats the current run when it ends. */
-  requestSync(): void
+  /** Runs the record task, which then makes the image task repeat. */
+  syncRecords(): Promise<void>
 }

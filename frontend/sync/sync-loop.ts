@@ -6,7 +6,6 @@ import { readOutboxBatch } from "@/db/sync/outbox-batch"
 import { clearFailureMarks } from "@/db/sync/outbox-results"
 import { runUntilAborted } from "@/services/api/abort"
 import type { AuthSession } from "@/services/api/auth-session"
-import { getRetryDelayMs } from "@/services/api/backoff"
 import type { Gateway } from "@/services/api/gateway"
 import { RequestError } from "@/services/api/request-error"
 import type { Services, Unsubscribe } from "@/services/services"
@@ -14,11 +13,11 @@ import type { Services, Unsubscribe } from "@/services/services"
 import { createChangeThrottle } from "./change-throttle"
 import { pullQrImage, pushQrImage } from "./qr-exchange"
 import { exchangeRecords } from "./record-exchange"
+import { createRetryingTask } from "./retrying-task"
 import type { SyncContext } from "./sync-context"
 import { subscribeToSyncTriggers } from "./sync-triggers"
 
 export type SyncStatus = {
-  isSyncing: boolean
   /** The last attempt did not reach a working server. */
   isOffline: boolean
   /** This phone has never pulled to the last page. Also true until the database has been read. */
@@ -50,7 +49,6 @@ type SyncLoopOptions = {
 export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
   const { database, services, gateway, authSession, onDatabaseChange } = options
   const status = createStore<SyncStatus>(() => ({
-    isSyncing: false,
     isOffline: false,
     isFirstSync: true,
     receivedOrderCount: 0,
@@ -58,6 +56,10 @@ export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
   const stopController = new AbortController()
   const { signal } = stopController
   const { reportChange, flushChange } = createChangeThrottle(onDatabaseChange, services.getNow)
+  const recordTask = createRetryingTask(attemptRecordSync, signal)
+  // The image has a task of its own, so that a slow transfer never delays an order.
+  const imageTask = createRetryingTask(attemptImageSync, signal)
+  const requestSync = recordTask.requestRun
   const context: SyncContext = {
     database: {
       read: (task) => runUntilAborted(signal, () => database.read(task)),
@@ -67,14 +69,9 @@ export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
     authorizeRequest: (send) => runUntilAborted(signal, () => authSession.authorizeRequest(send)),
     getNow: services.getNow,
     reportChange,
-    requestSync,
+    syncRecords: recordTask.runNow,
   }
 
-  let currentRun: Promise<void> | null = null
-  let isRepeatRequested = false
-  let shouldSkipBackoff = false
-  let failureCount = 0
-  let retryTimer: ReturnType<typeof setTimeout> | undefined
   let unsubscribeFromTriggers: Unsubscribe | undefined
 
   async function updateFirstSyncStatus(): Promise<void> {
@@ -97,50 +94,36 @@ export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
     }
   }
 
-  async function attemptSync(): Promise<void> {
+  async function attemptRecordSync(): Promise<boolean> {
     try {
       await updateFirstSyncStatus()
-      await syncRecords()
-      flushChange()
+      await syncRecords().finally(flushChange)
       await updateFirstSyncStatus()
-      // The image goes last, so that a transfer that keeps timing out cannot block the orders.
-      await pushQrImage(context)
-      await pullQrImage(context)
-      failureCount = 0
+      imageTask.requestRun()
+      return true
     } catch (error) {
-      if (signal.aborted) return
-      failureCount += 1
+      if (signal.aborted) return false
       if (error instanceof RequestError) status.setState({ isOffline: true })
-      else console.error("Sync failed", error)
+      else console.error("Record sync failed", error)
+      return false
     }
-    flushChange()
   }
 
-  async function runSync(): Promise<void> {
-    clearTimeout(retryTimer)
-    status.setState({ isSyncing: true })
-    do {
-      isRepeatRequested = false
-      shouldSkipBackoff = false
-      await attemptSync()
-    } while (failureCount === 0 ? isRepeatRequested : shouldSkipBackoff)
-
-    if (failureCount > 0 && !signal.aborted) {
-      retryTimer = setTimeout(syncNow, getRetryDelayMs(failureCount))
+  async function attemptImageSync(): Promise<boolean> {
+    try {
+      await pushQrImage(context).finally(flushChange)
+      await pullQrImage(context).finally(flushChange)
+      return true
+    } catch (error) {
+      const isExpected = signal.aborted || error instanceof RequestError
+      if (!isExpected) console.error("QR image sync failed", error)
+      return false
     }
-    currentRun = null
-    status.setState({ isSyncing: false })
   }
 
-  function syncNow(): Promise<void> {
-    isRepeatRequested = true
-    shouldSkipBackoff = true
-    return (currentRun ??= runSync())
-  }
-
-  function requestSync(): void {
-    isRepeatRequested = true
-    if (failureCount === 0) currentRun ??= runSync()
+  async function syncNow(): Promise<void> {
+    await recordTask.runNow()
+    if (!status.getState().isOffline) await imageTask.runNow()
   }
 
   return {
@@ -166,8 +149,8 @@ export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
     async stop() {
       stopController.abort()
       unsubscribeFromTriggers?.()
-      clearTimeout(retryTimer)
-      await currentRun
+      await recordTask.waitForRun()
+      await imageTask.waitForRun()
     },
   }
 }

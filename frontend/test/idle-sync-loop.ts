@@ -6,7 +6,6 @@ import type { SyncLoop, SyncStatus } from "@/sync/sync-loop"
 export function createIdleSyncLoop(): SyncLoop {
   return {
     status: createStore<SyncStatus>(() => ({
-      isSyncing: false,
       isOffline: true,
       isFirstSync: false,
       receivedOrderCount: 0,

@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
 import { qrImage, settings } from "@/db/schema"
-import { getQrImage, saveQrImage } from "@/db/singletons"
+import { getQrImage, getSyncState, saveQrImage } from "@/db/singletons"
 
 import { listSendableRows } from "./outbox-batch"
 import { acknowledgeRows, type SentRow } from "./outbox-results"
@@ -11,8 +11,8 @@ import { isSingletonQueued } from "./server-records"
 /** A null `pngBase64` removes the server's image. */
 export type QrUpload = { row: SentRow; pngBase64: string | null }
 
-/** A null `hash` means that the server has no image. */
-export type QrDownload = { hash: string | null }
+/** A null `hash` means that the server has no image. `cursor` is the one that brought the hash. */
+export type QrDownload = { hash: string | null; cursor: string | null }
 
 export async function findQrUpload(tx: Transaction): Promise<QrUpload | null> {
   const [row] = await listSendableRows(tx, "qrImage", 1)
@@ -25,7 +25,8 @@ export async function findQrDownload(tx: Transaction): Promise<QrDownload | null
     .select({ hash: settings.qrImageHash })
     .from(settings)
     .innerJoin(qrImage, sql`${qrImage.hash} is not ${settings.qrImageHash}`)
-  return download && !(await isSingletonQueued(tx, "qrImage")) ? download : null
+  if (!download || (await isSingletonQueued(tx, "qrImage"))) return null
+  return { ...download, cursor: (await getSyncState(tx)).cursor }
 }
 
 export async function acknowledgeQrUpload(
@@ -34,7 +35,6 @@ export async function acknowledgeQrUpload(
   hash: string | null,
 ): Promise<void> {
   await acknowledgeRows(tx, [row])
-  await tx.update(settings).set({ qrImageHash: hash })
   if (!(await isSingletonQueued(tx, "qrImage"))) await saveQrImage(tx, { hash })
 }
 
@@ -43,8 +43,8 @@ export async function saveQrDownload(
   download: QrDownload,
   pngBase64: string | null,
 ): Promise<void> {
-  if (await isSingletonQueued(tx, "qrImage")) return
+  // A local change or a newer hash can arrive during the download.
+  if ((await findQrDownload(tx))?.hash !== download.hash) return
   const hash = pngBase64 === null ? null : download.hash
-  await tx.update(settings).set({ qrImageHash: hash })
   await saveQrImage(tx, { pngBase64, hash })
 }

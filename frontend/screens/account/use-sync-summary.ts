@@ -18,7 +18,7 @@ export function useSyncSummary(): SyncSummary {
   const { queries, sync } = useSeller()
   const isOffline = useStore(sync.status, (status) => status.isOffline)
   const downloadedCount = useStore(sync.status, (status) =>
-    status.isFirstSync && status.isSyncing ? status.receivedOrderCount : null,
+    status.isFirstSync ? status.receivedOrderCount : null,
   )
   const { queuedCount = 0, failedCount = 0 } = useDatabaseQuery(queries.getOutboxCounts()) ?? {}
 

@@ -19,14 +19,17 @@ export type Credentials = Schemas["CodeCredentials"] | Schemas["PasswordCredenti
 export type Gateway = ReturnType<typeof createGateway>
 
 export const REQUEST_TIMEOUT_MS = 15_000
+/** An image can be 2 MB, which takes this long at about 140 kbit/s. */
+const IMAGE_TIMEOUT_MS = 120_000
 
 /** The timeout also covers reading the body. */
 async function sendRequest<Data>(
   accessToken: string | null,
   callRoute: RouteCall<Data>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Data | undefined> {
   const controller = new AbortController()
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
+  const timer = setTimeout(() => controller.abort(), timeoutMs)
   const options: RequestOptions = {
     signal: controller.signal,
     headers: accessToken === null ? {} : { Authorization: `Bearer ${accessToken}` },
@@ -43,8 +46,9 @@ async function sendRequest<Data>(
 async function fetchData<Data>(
   accessToken: string | null,
   callRoute: RouteCall<Data>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Data> {
-  const data = await sendRequest(accessToken, callRoute)
+  const data = await sendRequest(accessToken, callRoute, timeoutMs)
   if (data === undefined) throw new RequestError("unknown", "The response has no body")
   return data
 }
@@ -89,22 +93,27 @@ export function createGateway(transport: Transport) {
     async uploadQrImage(accessToken: string, pngBase64: string): Promise<string> {
       const form = new FormData()
       form.append("file", await transport.createPngFormPart(pngBase64))
-      const { qrImageHash } = await fetchData(accessToken, (options) =>
-        client.PUT("/account/qr-image", {
-          ...options,
-          body: { file: pngBase64 },
-          bodySerializer: () => form,
-          // React Native's Request cannot return a FormData body, so the form bypasses it.
-          fetch: ({ url, method }) => transport.fetch(url, { ...options, method, body: form }),
-        }),
+      const { qrImageHash } = await fetchData(
+        accessToken,
+        (options) =>
+          client.PUT("/account/qr-image", {
+            ...options,
+            body: { file: pngBase64 },
+            bodySerializer: () => form,
+            // React Native's Request cannot return a FormData body, so the form bypasses it.
+            fetch: ({ url, method }) => transport.fetch(url, { ...options, method, body: form }),
+          }),
+        IMAGE_TIMEOUT_MS,
       )
       return qrImageHash
     },
 
     /** Resolves to the PNG in base64. */
     downloadQrImage: (accessToken: string): Promise<string> =>
-      fetchData(accessToken, (options) =>
-        client.GET("/account/qr-image", { ...options, parseAs: "arrayBuffer" }),
+      fetchData(
+        accessToken,
+        (options) => client.GET("/account/qr-image", { ...options, parseAs: "arrayBuffer" }),
+        IMAGE_TIMEOUT_MS,
       ).then(encodeBase64),
 
     deleteQrImage: (accessToken: string): Promise<void> =>
