@@ -120,6 +120,19 @@ describe("editOrder", () => {
     })
   })
 
+  it("keeps the waitlist with an item whose code is corrected", async () => {
+    const { holder } = await seller.addWaitlist()
+    await seller.actions.editOrder(holder.id, { itemCode: "A21" })
+    expect((await seller.getOverview(holder.id)).order.waitingNames).toEqual(["Bea", "Cleo"])
+  })
+
+  it("counts an order as not messaged once it moves to another customer", async () => {
+    const { id } = await seller.addOrder()
+    await seller.actions.markMessageSent([id])
+    await seller.actions.editOrder(id, { customerName: "Bea" })
+    expect(await seller.findOrder(id)).toMatchObject({ messageSentAt: null })
+  })
+
   it("moves the order to the customer with the new name", async () => {
     const { customerId } = await seller.addOrder({ customerName: "Bea" })
     const { id } = await seller.addOrder()

@@ -9,7 +9,7 @@ import type { Customer, Order } from "@/lib/records"
 import { toTimestamp } from "@/lib/timestamp"
 import type { OrderInput } from "@/lib/validation"
 
-import type { RecordWriter, RunAction } from "./record-writer"
+import type { OrderUpdate, RecordWriter, RunAction } from "./record-writer"
 import type { UndoState } from "./undo-store"
 
 export type Duplicate = {
@@ -59,6 +59,16 @@ function upsertCustomer(
   return writer.updateCustomer(existing, isNewPhone ? { lastUsedAt, phone } : { lastUsedAt })
 }
 
+/** Only the code or description ties a waitlist to its item, so a correction has to reach it too. */
+function buildItemUpdates(
+  waitlist: Order[],
+  before: Order,
+  { itemCode, itemDescription }: Order,
+): OrderUpdate[] {
+  if (itemCode === before.itemCode && itemDescription === before.itemDescription) return []
+  return waitlist.map((order) => ({ order, changes: { itemCode, itemDescription } }))
+}
+
 async function isSessionOpen({ tx }: RecordWriter, sessionId: string): Promise<boolean> {
   return (await getSession(tx, sessionId)).endedAt === null
 }
@@ -103,15 +113,14 @@ export function createClaimActions(runAction: RunAction, undo: UndoState): Claim
         const existingCustomer = fields.customerName
           ? await findCustomerByName(tx, fields.customerName)
           : await getCustomer(tx, order.canonicalCustomerId)
-        if (policy === "warn" && isHolder(order)) {
-          // Claims that the order already shares its item with were accepted before.
-          const acceptedIds = (await listItemClaims(tx, order)).map((claim) => claim.id)
-          const newClaims = (await listItemClaims(tx, edited)).filter(
-            ({ id }) => !acceptedIds.includes(id),
-          )
-          const duplicate = findDuplicate(newClaims, existingCustomer?.id)
-          if (duplicate) return { outcome: "duplicate", duplicate }
-        }
+        // Claims that the order already shares its item with were accepted before.
+        const oldClaims = (await listItemClaims(tx, order)).filter(({ id }) => id !== order.id)
+        const knownIds = [order, ...oldClaims].map((claim) => claim.id)
+        const newClaims = (await listItemClaims(tx, edited)).filter(
+          ({ id }) => !knownIds.includes(id),
+        )
+        const duplicate = isHolder(order) ? findDuplicate(newClaims, existingCustomer?.id) : null
+        if (duplicate && policy === "warn") return { outcome: "duplicate", duplicate }
 
         const changes: Partial<Order> = { ...fields }
         if (fields.customerName || phone) {
@@ -122,8 +131,11 @@ export function createClaimActions(runAction: RunAction, undo: UndoState): Claim
             phone,
           )
           if (fields.customerName) changes.customerId = customer.id
+          if (customer.id !== order.canonicalCustomerId) changes.messageSentAt = null
         }
-        await writer.updateOrders([{ order, changes }], { type: "edited" })
+        const isOnlyHolder = isHolder(order) && !duplicate && !oldClaims.some(isHolder)
+        const waitlistUpdates = isOnlyHolder ? buildItemUpdates(oldClaims, order, edited) : []
+        await writer.updateOrders([{ order, changes }, ...waitlistUpdates], { type: "edited" })
         return { outcome: "saved", order: { ...order, ...changes } }
       }),
 

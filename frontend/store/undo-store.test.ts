@@ -52,7 +52,7 @@ describe("Undo", () => {
     expect(await seller.listRows(undoHolds)).toEqual([])
   })
 
-  it("ends when the app leaves the foreground, which starts a sync", async () => {
+  it("ends and requests a sync when the app is backgrounded", async () => {
     await addPaidOrder()
     const requestSync = jest.spyOn(seller.sync, "requestSync")
     await seller.setForeground(false)

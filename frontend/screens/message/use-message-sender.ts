@@ -42,7 +42,7 @@ export function useMessageSender({
     showNotice({ kind: "info", text: noticeText })
   }
 
-  async function handOverMessage(method: SendMethod): Promise<MessageProgress> {
+  async function shareMessage(method: SendMethod): Promise<MessageProgress> {
     if (method === "qr" && qrPngBase64) {
       // The share sheet carries the file only.
       if (progress === "unsent") await copyText(t("messages.copiedForCaption"))
@@ -61,7 +61,7 @@ export function useMessageSender({
 
   const sendMessage = useAsyncAction(async (method: SendMethod) => {
     if (!canSend) return
-    const newProgress = await handOverMessage(method)
+    const newProgress = await shareMessage(method)
     if (progress === "unsent") await actions.markMessageSent(orderIds)
     setProgress(newProgress)
   }, t("messages.sendFailed"))

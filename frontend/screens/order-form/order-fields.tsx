@@ -41,8 +41,8 @@ export function OrderFields({
   const customerRef = useRef<TextInput>(null)
   const { customerName } = form.draft
   // The suggestions stay as they were after a tap on one, so that a wrong tap is one tap to correct.
-  const [lastPick, setLastPick] = useState({ name: "", query: "" })
-  const query = customerName === lastPick.name ? lastPick.query : customerName
+  const [lastPick, setLastPick] = useState<{ name: string; query: string } | null>(null)
+  const query = customerName === lastPick?.name ? lastPick.query : customerName
   const customers = useDatabaseQuery(useSeller().queries.searchCustomers(query, SUGGESTION_COUNT))
   const savedPhone = customers?.find(
     ({ name }) => getNameKey(name) === getNameKey(customerName),
@@ -51,6 +51,11 @@ export function OrderFields({
   function pickCustomer(name: string): void {
     setLastPick({ name, query })
     form.changeDraft({ customerName: name })
+  }
+
+  function handleNameChange(text: string): void {
+    setLastPick(null)
+    form.changeDraft({ customerName: text })
   }
 
   function getFieldProps(field: keyof OrderDraft): TextFieldProps {
@@ -104,6 +109,7 @@ export function OrderFields({
           <TextField
             {...getFieldProps("customerName")}
             ref={customerRef}
+            onChangeText={handleNameChange}
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType="done"

@@ -29,11 +29,11 @@ function PromotionPrompt({ order, isLast, onDone }: PromotionPromptProps): React
 
   // An Undo of the cancellation gives the item back to its holder, which ends the offer.
   const [wasItemFree] = useState(order.otherHolder === null)
-  const isItemBack = wasItemFree && order.otherHolder !== null
+  const isHolderRestored = wasItemFree && order.otherHolder !== null
   const endOffer = useEffectEvent(onDone)
   useEffect(() => {
-    if (isItemBack) endOffer()
-  }, [isItemBack])
+    if (isHolderRestored) endOffer()
+  }, [isHolderRestored])
 
   const promoteOrder = useAsyncAction(async () => {
     const result = await actions.promoteOrder(order.id, duplicate ? "allow" : "warn")

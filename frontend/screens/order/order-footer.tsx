@@ -3,22 +3,21 @@ import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/button"
 import type { Order } from "@/lib/records"
-import { useSeller } from "@/providers/seller-provider"
-import { useDatabaseQuery } from "@/providers/use-database-query"
 import { useStackNavigation } from "@/providers/use-stack-navigation"
 import { useStartSession } from "@/screens/session/use-start-session"
 
-export function OrderFooter({ order }: { order: Order }): ReactElement {
+type OrderFooterProps = { order: Order; hasActiveSession: boolean }
+
+export function OrderFooter({ order, hasActiveSession }: OrderFooterProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
-  const activeSession = useDatabaseQuery(useSeller().queries.findActiveSession())
   const startSession = useStartSession()
   const orderIds = [order.id]
   const openMessage = () => navigation.navigate("Message", { scope: { orderId: order.id } })
 
   function reserveAgain(): void {
     const quickAdd = { sourceOrderId: order.id }
-    if (activeSession) navigation.navigate("QuickAdd", quickAdd)
+    if (hasActiveSession) navigation.navigate("QuickAdd", quickAdd)
     else startSession.run({ quickAdd })
   }
 

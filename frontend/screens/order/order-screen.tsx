@@ -77,7 +77,9 @@ export function OrderScreen({ route }: ScreenProps<"Order">): ReactElement {
   const { orderId } = route.params
   const { t } = useTranslation()
   const navigation = useStackNavigation()
-  const overview = useDatabaseQuery(useSeller().queries.findOrderOverview(orderId))
+  const { queries } = useSeller()
+  const overview = useDatabaseQuery(queries.findOrderOverview(orderId))
+  const activeSession = useDatabaseQuery(queries.findActiveSession())
   const { extendAction, cancelAction } = useOrderSheetActions([orderId])
 
   if (overview === undefined) return <LoadingScreen />
@@ -111,14 +113,18 @@ export function OrderScreen({ route }: ScreenProps<"Order">): ReactElement {
     isEditable && editAction,
     isOpen(order) && cancelAction,
   ].filter((action) => action !== false)
-  // The duplicate check looks at one session, so it would miss this item's holder in an ended one.
-  const isSoldToAnother = order.status === "cancelled" && !isEditable && order.otherHolder !== null
+  // "Reserve again" adds to the active session, whose duplicate check cannot see another's claims.
+  const hasOtherClaims = order.otherHolder !== null || order.waitingNames.length > 0
+  const hasNoAction =
+    order.status === "cancelled" && hasOtherClaims && session.id !== activeSession?.id
 
   return (
     <StackScreen
       title={t("order.title")}
       headerAction={isEditable ? deleteAction : undefined}
-      footer={!isSoldToAnother && <OrderFooter order={order} />}
+      footer={
+        !hasNoAction && <OrderFooter order={order} hasActiveSession={Boolean(activeSession)} />
+      }
     >
       <ScrollContent>
         <OrderConflicts order={order} />

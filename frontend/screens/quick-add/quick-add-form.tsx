@@ -28,14 +28,17 @@ type QuickAddFormProps = { session: SessionSummary; sourceOrder: PricedOrder | u
 /** A copy of `sourceOrder` gets a draft of its own, so that a half-typed claim is not overwritten. */
 function useDraftStore(
   sourceOrder: PricedOrder | undefined,
-  currency: string,
+  session: SessionSummary,
 ): StoreApi<OrderDraft> {
   const { draft } = useSeller()
   const { region } = useFormatters()
   const [draftStore] = useState(() => {
     if (!sourceOrder) return draft
     const copy = buildOrderDraft(sourceOrder, region)
-    return createStore(() => (sourceOrder.currency === currency ? copy : { ...copy, price: "" }))
+    // A code means an item only within its session, and a price only in its currency.
+    if (sourceOrder.sessionId !== session.id) copy.itemCode = ""
+    if (sourceOrder.currency !== session.currency) copy.price = ""
+    return createStore(() => copy)
   })
   return draftStore
 }
@@ -44,7 +47,7 @@ export function QuickAddForm({ session, sourceOrder }: QuickAddFormProps): React
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const { actions, queries } = useSeller()
-  const form = useOrderForm(useDraftStore(sourceOrder, session.currency), session.currency)
+  const form = useOrderForm(useDraftStore(sourceOrder, session), session.currency)
   const { draft, duplicate } = form
   const { awaitedOrder, copyItem, clearForm } = useItemCopy(form)
   const itemRef = useRef<TextInput>(null)
@@ -56,7 +59,10 @@ export function QuickAddForm({ session, sourceOrder }: QuickAddFormProps): React
   // A duplicate warning interrupts "Save & close", and its buttons then finish that.
   const closesAfterSaveRef = useRef(false)
   const saveOrder = useAsyncAction(
-    async ({ policy, closesSheet = closesAfterSaveRef.current }: SaveOptions) => {
+    async ({
+      policy,
+      closesSheet = duplicate !== null && closesAfterSaveRef.current,
+    }: SaveOptions) => {
       closesAfterSaveRef.current = closesSheet
       const order = await form.submitDraft((input) =>
         actions.createOrder(session.id, input, policy),
