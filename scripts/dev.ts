@@ -12,7 +12,7 @@ const SUMMARY = `
 Dibsbook is running. Ctrl-C stops it.
 
   Preview     ${PREVIEW_URL}
-  Demo login  demo@example.com, password dibsbook-demo
+  Demo login  demo@example.com, password dibsbook-demo (added to an empty database)
               For any other address, the sign-in code is printed here.
   On a phone  Use a development build, not Expo Go. Connect the phone by USB and
               to this network, then run in a second terminal:

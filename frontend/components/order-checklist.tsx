@@ -18,16 +18,16 @@ export type OrderSelection = {
   toggleOrder(orderId: string): void
 }
 
-/** Every order starts ticked. */
+/** Every order starts selected. */
 export function useOrderSelection(orders: PricedOrder[]): OrderSelection {
-  const [untickedIds, setUntickedIds] = useState<string[]>([])
-  const selectedOrders = orders.filter((order) => !untickedIds.includes(order.id))
+  const [deselectedIds, setDeselectedIds] = useState<string[]>([])
+  const selectedOrders = orders.filter((order) => !deselectedIds.includes(order.id))
   return {
     orders,
     selectedOrders,
     selectedIds: selectedOrders.map((order) => order.id),
     toggleOrder: (orderId) =>
-      setUntickedIds((ids) =>
+      setDeselectedIds((ids) =>
         ids.includes(orderId) ? ids.filter((id) => id !== orderId) : [...ids, orderId],
       ),
   }
@@ -42,19 +42,19 @@ export function OrderChecklist({ title, selection }: OrderChecklistProps): React
   return (
     <RowGroup title={title}>
       {selection.orders.map((order) => {
-        const isTicked = selection.selectedIds.includes(order.id)
+        const isSelected = selection.selectedIds.includes(order.id)
         return (
           <Tappable
             key={order.id}
             role="checkbox"
-            aria-checked={isTicked}
+            aria-checked={isSelected}
             onPress={() => selection.toggleOrder(order.id)}
             style={rowStyles.row}
           >
             <Icon
-              name={isTicked ? "checkbox" : "square-outline"}
+              name={isSelected ? "checkbox" : "square-outline"}
               size={24}
-              color={isTicked ? "primary" : "grey"}
+              color={isSelected ? "primary" : "grey"}
             />
             <SplitRow
               trailing={

@@ -6,7 +6,12 @@ type MergeableRecord = { fieldUpdatedAt: Partial<Record<string, string>> }
 /** For each key of `fieldUpdatedAt`, the fields that the server merges as a unit. */
 export type MergeGroups<Entity extends MergeableRecord> = Record<string, (keyof Entity)[]>
 
-export const SETTINGS_MERGE_GROUPS: MergeGroups<Settings> = {
+type CompleteMergeGroups<Entity extends MergeableRecord> = Record<
+  keyof Entity["fieldUpdatedAt"],
+  (keyof Entity)[]
+>
+
+export const SETTINGS_MERGE_GROUPS: CompleteMergeGroups<Settings> = {
   currency: ["currency"],
   defaultWindowMin: ["defaultWindowMin"],
   messageTemplate: ["messageTemplate"],
@@ -14,19 +19,19 @@ export const SETTINGS_MERGE_GROUPS: MergeGroups<Settings> = {
   phoneRegion: ["phoneRegion"],
 }
 
-export const SESSION_MERGE_GROUPS: MergeGroups<LiveSession> = {
+export const SESSION_MERGE_GROUPS: CompleteMergeGroups<LiveSession> = {
   title: ["title"],
   endedAt: ["endedAt"],
 }
 
-export const CUSTOMER_MERGE_GROUPS: MergeGroups<Customer> = {
+export const CUSTOMER_MERGE_GROUPS: CompleteMergeGroups<Customer> = {
   name: ["name"],
   phone: ["phone"],
   lastUsedAt: ["lastUsedAt"],
   mergedIntoId: ["mergedIntoId"],
 }
 
-export const ORDER_MERGE_GROUPS: MergeGroups<Order> = {
+export const ORDER_MERGE_GROUPS: CompleteMergeGroups<Order> = {
   status: ["status", "paidAt", "cancelledAt", "cancelReason"],
   timer: ["reservedAt", "deadlineAt", "extensionsCount"],
   customer: ["customerId", "customerName"],

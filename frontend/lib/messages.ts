@@ -40,10 +40,10 @@ export function findUnknownPlaceholder(template: string): string | undefined {
 export function getMessageKind(orders: Order[], events: OrderEvent[], now: number): MessageKind {
   if (orders.every((order) => order.status === "paid")) return "receipt"
   if (orders.some((order) => isLate(order, now))) return "reminder"
-  const isUntoldPromotion = (order: Order) =>
+  const isUnmessagedPromotion = (order: Order) =>
     order.messageSentAt === null &&
     events.some(({ orderId, type }) => orderId === order.id && type === "promoted")
-  return orders.some(isUntoldPromotion) ? "turn" : "request"
+  return orders.some(isUnmessagedPromotion) ? "turn" : "request"
 }
 
 export function getMessageTemplate(

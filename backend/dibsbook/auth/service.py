@@ -69,7 +69,7 @@ class AuthService:
     async def _verify_code(self, email: str, code: str) -> AuthSession:
         if not await codes.verify_sign_in_code(self._database, self._hasher, email, code):
             raise InvalidCredentialsError
-        return await self._database.run_with_session(sessions.create_session_for_code, email)
+        return await self._database.run_with_session(sessions.create_auth_session_for_code, email)
 
     async def _verify_password(self, email: str, password: str) -> AuthSession:
         # The attempt is counted first and discarded on success, so parallel guesses all count.
@@ -82,4 +82,6 @@ class AuthService:
             raise InvalidCredentialsError
 
         await self._database.run_with_session(discard_last_attempt, email, Action.PASSWORD)
-        return await self._database.run_with_session(sessions.create_session_for_password, seller)
+        return await self._database.run_with_session(
+            sessions.create_auth_session_for_password, seller
+        )

@@ -74,7 +74,7 @@ def find_seller(session: Session, email: str) -> Seller | None:
     return session.scalar(select(Seller).where(Seller.email == email))
 
 
-def create_session_for_code(session: Session, email: str) -> AuthSession:
+def create_auth_session_for_code(session: Session, email: str) -> AuthSession:
     session.execute(
         insert(Seller).values(id=str(uuid4()), email=email).on_duplicate_key_update(email=email)
     )
@@ -82,7 +82,7 @@ def create_session_for_code(session: Session, email: str) -> AuthSession:
     return _add_auth_session(session, seller_id)
 
 
-def create_session_for_password(session: Session, verified_seller: Seller) -> AuthSession:
+def create_auth_session_for_password(session: Session, verified_seller: Seller) -> AuthSession:
     seller = session.get(Seller, verified_seller.id, with_for_update=True)
     # A password change during the slow comparison must also revoke this sign-in.
     if seller is None or seller.password_hash != verified_seller.password_hash:

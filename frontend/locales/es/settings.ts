@@ -28,7 +28,7 @@ export const settings: Translations["settings"] = {
     pick: "Elegir de la galería",
     replace: "Cambiar",
     remove: "Quitar",
-    removed: "QR de pago quitado",
+    removed: "Se quitó el QR de pago",
     pickFailed: "No se pudo usar esa imagen y no cambió nada. Prueba con otra.",
   },
   template: {

@@ -18,7 +18,8 @@ export const sync: Translations["sync"] = {
     synced: "Tus pedidos están guardados en tu cuenta. Entra en otro teléfono para verlos ahí.",
     sending: "Todo ya está guardado en este teléfono.",
     downloading: "Puedes vender mientras llega tu historial.",
-    offline: "Dibsbook no llega al servidor. Se sincroniza solo cuando vuelva la conexión.",
+    offline:
+      "Dibsbook no puede conectarse al servidor. Se sincroniza solo cuando vuelva la conexión.",
     failed:
       "Están a salvo en este teléfono, pero el servidor los rechazó. Edítalos o toca Reintentar.",
   },

@@ -16,7 +16,7 @@ export const order: Translations["order"] = {
     extended: "Prorrogado em {{minutes}} min",
     paid: "Pagamento confirmado",
     cancelled: "Cancelado",
-    promoted: "Saiu da fila de espera",
+    promoted: "Chegou a vez",
     edited: "Editado",
     messaged: "Mensagem enviada",
   },
@@ -61,7 +61,7 @@ export const order: Translations["order"] = {
   deleteText:
     "Ele sai dos seus totais e do histórico em todos os celulares. Para manter o registro, prefira cancelar.",
   promoteFromWaitlist: "Passar o item",
-  promoteTitle: "A vez de {{item}} é de {{name}}",
+  promoteTitle: "É a vez de {{name}}: {{item}}",
   promoteLaterTitle: "Passar {{name}} na frente para {{item}}",
   promoteText: "Passar para {{name}} com prazo de {{duration}}?",
   promote: "Passar para {{name}}",

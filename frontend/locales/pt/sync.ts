@@ -18,7 +18,8 @@ export const sync: Translations["sync"] = {
     synced: "Seus pedidos estão salvos na sua conta. Entre em outro celular para vê-los lá.",
     sending: "Tudo já está salvo neste celular.",
     downloading: "Você pode vender enquanto seu histórico chega.",
-    offline: "O Dibsbook não alcança o servidor. Ele sincroniza sozinho quando a conexão voltar.",
+    offline:
+      "O Dibsbook não consegue se conectar ao servidor. Ele sincroniza sozinho quando a conexão voltar.",
     failed: "Estão salvas neste celular, mas o servidor recusou. Edite ou toque em Tentar de novo.",
   },
   recordTypes: {

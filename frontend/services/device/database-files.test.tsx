@@ -16,6 +16,7 @@ const mockDatabase = {
   closeAsync: jest.fn(),
 }
 
+jest.mock("./png-files")
 jest.mock("expo-sqlite", () => ({
   openDatabaseAsync: jest.fn(async () => mockDatabase),
   deleteDatabaseAsync: jest.fn(),

@@ -2,6 +2,8 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "ex
 
 import type { DatabaseFiles, SqliteConnection, SqlValue } from "@/services/services"
 
+import { deletePngFiles } from "./png-files"
+
 export const MAX_CACHED_STATEMENTS = 64
 
 /** Prepared statements are reused, which saves two native calls per execution. */
@@ -61,6 +63,8 @@ async function deleteDatabase(fileName: string): Promise<void> {
   await Promise.allSettled([database.execAsync("PRAGMA journal_mode = DELETE")])
   await database.closeAsync()
   await deleteDatabaseAsync(fileName)
+  // They are copies of the database's QR image.
+  deletePngFiles()
 }
 
 export const databaseFiles: DatabaseFiles = { openDatabase, deleteDatabase }

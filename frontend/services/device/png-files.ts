@@ -12,7 +12,7 @@ export function writePngFile(fileName: string, pngBase64: string): File {
   return file
 }
 
-/** Call at launch: another app may still be reading a file when the share sheet closes. */
+/** Not for right after a share: the other app may still be reading the file. */
 export function deletePngFiles(): void {
   try {
     const directory = getPngDirectory()
