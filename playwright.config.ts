@@ -19,6 +19,8 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
 export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, "playwright"),
   fullyParallel: true,
+  // The 150-claim stream occupies one worker for minutes, and two cores would default to one.
+  workers: 2,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,3 +1,4 @@
+import { doubleTap } from "./support/double-tap"
 import { expect, test } from "./support/fixtures"
 import { addPaymentQr, cancelOrder } from "./support/flows"
 import type { Phone } from "./support/phone"
@@ -124,4 +125,15 @@ test("a receipt lists a customer's paid items", async ({ phone, startStream }) =
   await expect(phone.getField("Message text")).toHaveValue(
     "Thank you, Ana! I received your payment for:\n\n• Red jacket — $15.00\n\nTotal paid: $15.00",
   )
+})
+
+test("a double tap on the send button does not press Done", async ({ phone, startStream }) => {
+  await startStream(ANA_JACKET)
+  await openMessage(phone)
+
+  await doubleTap(phone.getButton("Pick a chat in WhatsApp"), () =>
+    expect(phone.getButton("Done")).toBeVisible(),
+  )
+
+  await expect(phone.getHeading("Message to Ana")).toBeVisible()
 })

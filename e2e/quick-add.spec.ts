@@ -1,3 +1,4 @@
+import { doubleTap } from "./support/double-tap"
 import { expect, test } from "./support/fixtures"
 import { ANA_JACKET, BEA_BOOTS, JACKET_CLAIM } from "./support/samples"
 
@@ -38,9 +39,8 @@ test("a double tap on Save creates one order and leaves a clean form", async ({
   await phone.tapButton("New reservation")
   await phone.fillClaim(JACKET_CLAIM)
 
-  await phone.getButton("Save").dblclick()
+  await doubleTap(phone.getButton("Save"), () => expect(phone.getField("Item")).toBeEmpty())
 
-  await expect(phone.getField("Item")).toBeEmpty()
   await expect(phone.page.getByRole("alert")).toHaveCount(0)
   await phone.closeSheet()
   await expect(phone.getButton("All 1")).toBeVisible()
@@ -99,4 +99,30 @@ test("the sheet counts the orders that turn late behind it", async ({ phone, sta
   await phone.advanceClock("21:00")
 
   await expect(phone.getText(/^1 late$/)).toBeVisible()
+})
+
+test("a wrong customer chip is corrected with one tap", async ({ phone, startStream }) => {
+  await startStream(ANA_JACKET, BEA_BOOTS)
+  await phone.tapButton("New reservation")
+  await phone.tapButton("Bea")
+
+  await phone.tapButton("Ana")
+
+  await expect(phone.getField("Customer")).toHaveValue("Ana")
+})
+
+test("a half-typed claim returns after a waitlist entry interrupts it", async ({
+  phone,
+  startStream,
+}) => {
+  await startStream(ANA_JACKET, BEA_BOOTS)
+  await phone.tapButton("New reservation")
+  await phone.fillClaim({ itemDescription: "Wool coat", price: "33" })
+
+  await phone.tapButton("Also wants it")
+  await phone.tapButton("Ana")
+  await phone.tapButton("Add to waitlist")
+
+  await expect(phone.getField("Item")).toHaveValue("Wool coat")
+  await expect(phone.getField("Price")).toHaveValue("33")
 })
