@@ -43,6 +43,8 @@ test.describe("on a phone set to Canada", () => {
 
     await phone.openTab("Customers")
     await capture("05-nothing-to-collect")
+    await phone.tapButton(/^Paid ?0$/)
+    await capture("05-nothing-to-pack")
     await phone.getButtonContaining("Everyone").click()
     await capture("06-no-customers")
     await phone.openTab("Sessions")

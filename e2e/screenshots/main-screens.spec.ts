@@ -34,7 +34,7 @@ for (const { name, options, settings } of VARIANTS) {
       scenario.setSettings(settings)
       addSampleStream(scenario)
       await startApp()
-      await phone.tapButton(t("alerts.turnOn"))
+      await phone.getButton(t("alerts.turnOn")).press("Enter")
       await capture("02-orders")
 
       await phone.tapButton(t("quickAdd.title"))

@@ -12,7 +12,7 @@ test.beforeEach(({ scenario }) => {
 test("claims and orders", async ({ phone, startApp }) => {
   const capture = await prepareCapture(phone, "orders")
   await startApp()
-  await phone.tapButton("Turn on")
+  await phone.getButton("Turn on").press("Enter")
 
   await phone.tapButton("New reservation")
   await phone.fillClaim({

@@ -34,6 +34,7 @@ export function Banner({
   useAnnouncement(title)
   return (
     <SplitRow
+      minLeadingWidth="56%"
       style={[styles.banner, { backgroundColor }]}
       trailing={action && <TextButton {...action} color={color} />}
     >

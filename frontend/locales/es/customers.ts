@@ -12,7 +12,7 @@ export const customers: Translations["customers"] = {
   unmessagedCount_one: "{{count}} aún sin mensaje",
   unmessagedCount_other: "{{count}} aún sin mensaje",
   sendNext: "Enviar siguiente",
-  messagedAt: "Enviado {{time}}",
+  messagedAt: "Aviso {{time}}",
   notMessaged: "Sin avisar",
   neverPaidCount_one: "{{count}} nunca pagado",
   neverPaidCount_other: "{{count}} nunca pagados",
