@@ -13,6 +13,7 @@ import {
 import { findChromium } from "./scripts/chromium"
 
 const RAISED_LIMIT = "1000000"
+const SERVER_LOG_PATH = path.join(OUTPUT_DIRECTORY, "server.log")
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
 
@@ -49,7 +50,8 @@ export default defineConfig({
       port: PORTS.smtp,
     },
     {
-      command: `poetry -C backend run python -m dev --port ${PORTS.api}`,
+      // The request log would bury the results, so it is printed only when the server fails.
+      command: `poetry -C backend run python -m dev --port ${PORTS.api} 2> "${SERVER_LOG_PATH}" || tail "${SERVER_LOG_PATH}" >&2`,
       url: `${API_URL}/health`,
       env: {
         DATABASE_URL: getTestDatabaseUrl(),
