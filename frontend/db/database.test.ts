@@ -1,4 +1,5 @@
 import { sql } from "drizzle-orm"
+import { setTimeout as delay } from "node:timers/promises"
 
 import { SqlJsFiles } from "@/test/sql-js-files"
 
@@ -27,6 +28,28 @@ describe("the queue", () => {
   it("runs a read after the write that was queued before it", async () => {
     void database.write((tx) => insertRow(tx, "a"))
     expect(await listRows()).toEqual([{ id: "a" }])
+  })
+
+  it("runs a read while an earlier read is unfinished", async () => {
+    void database.read(() => new Promise(() => {}))
+    expect(await listRows()).toEqual([])
+  })
+
+  it("runs a write after every read that was queued before it", async () => {
+    const slowRead = database.read(async (tx) => {
+      await delay(5)
+      return tx.select().from(deletedOrders)
+    })
+    void listRows()
+    void database.write((tx) => insertRow(tx, "a"))
+    expect(await slowRead).toEqual([])
+  })
+
+  it("is idle only after the task that another one's end has queued", async () => {
+    const onTaskEnd = jest.fn()
+    void listRows().then(() => database.read(() => delay(5).then(onTaskEnd)))
+    await database.waitUntilIdle()
+    expect(onTaskEnd).toHaveBeenCalled()
   })
 
   it("rolls back a failed write without affecting concurrent ones", async () => {

@@ -11,13 +11,16 @@ export type Transaction = BaseSQLiteDatabase<"async", unknown>
 type Task<Value> = (tx: Transaction) => Promise<Value>
 
 /**
- * Runs tasks one at a time, because overlapping transactions on one connection roll each other back.
+ * A write runs alone, because overlapping transactions on one connection roll each other back.
+ * The reads between two writes run together, so that their native calls overlap.
  * The queue is not reentrant: a task passes its `tx` down instead of calling `read` or `write`.
  */
 export type Database = {
   read<Value>(task: Task<Value>): Promise<Value>
   /** Commits everything that `task` writes, or nothing if it rejects. */
   write<Value>(task: Task<Value>): Promise<Value>
+  /** Resolves when no task is queued and none has followed within a turn of the event loop. */
+  waitUntilIdle(): Promise<void>
   /** Closes the connection after the queued tasks. Later tasks reject. */
   close(): Promise<void>
 }
@@ -39,21 +42,38 @@ export async function createDatabase(connection: SqliteConnection): Promise<Data
     throw error
   }
 
-  let queueTail: Promise<unknown> = Promise.resolve()
+  // Neither rejects. `queueEnd` follows every task so far, and `writesEnd` every write.
+  let queueEnd = Promise.resolve()
+  let writesEnd = queueEnd
   let isClosed = false
 
-  function enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
+  function enqueueTask<Value>(start: Promise<void>, task: () => Promise<Value>): Promise<Value> {
     if (isClosed) return Promise.reject(new Error("The database is closed"))
-    const result = queueTail.then(task)
-    queueTail = Promise.allSettled([result])
+    const result = start.then(task)
+    queueEnd = Promise.allSettled([queueEnd, result]).then(() => {})
     return result
   }
 
   return {
-    read: (task) => enqueueTask(() => task(db)),
-    write: (task) => enqueueTask(() => db.transaction(task)),
+    read: (task) => enqueueTask(writesEnd, () => task(db)),
+
+    write(task) {
+      const result = enqueueTask(queueEnd, () => db.transaction(task))
+      writesEnd = queueEnd
+      return result
+    },
+
+    async waitUntilIdle() {
+      let awaitedEnd: Promise<void>
+      do {
+        awaitedEnd = queueEnd
+        await awaitedEnd
+        await new Promise((resolve) => setTimeout(resolve, 0))
+      } while (awaitedEnd !== queueEnd)
+    },
+
     close() {
-      const result = enqueueTask(() => connection.close())
+      const result = enqueueTask(queueEnd, () => connection.close())
       isClosed = true
       return result
     },

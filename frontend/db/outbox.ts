@@ -1,7 +1,7 @@
-import { and, eq, inArray, sql } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 
 import type { Transaction } from "./database"
-import { splitIntoInsertBatches } from "./insert-batches"
+import { insertRows, isInList } from "./json-parameters"
 import { outbox, type OutboxRecordType } from "./schema"
 
 /** The `recordId` of the settings and of the QR image. */
@@ -13,15 +13,11 @@ export async function enqueueRecords(
   recordType: OutboxRecordType,
   recordIds: string[],
 ): Promise<void> {
-  for (const batch of splitIntoInsertBatches(recordIds)) {
-    await tx
-      .insert(outbox)
-      .values(batch.map((recordId) => ({ recordType, recordId })))
-      .onConflictDoUpdate({
-        target: [outbox.recordType, outbox.recordId],
-        set: { revision: sql`${outbox.revision} + 1`, failureReason: null, failureField: null },
-      })
-  }
+  const rows = recordIds.map((recordId) => ({ recordType, recordId, revision: 1 }))
+  await insertRows(tx, outbox, rows).onConflictDoUpdate({
+    target: [outbox.recordType, outbox.recordId],
+    set: { revision: sql`${outbox.revision} + 1`, failureReason: null, failureField: null },
+  })
 }
 
 export async function dequeueRecords(
@@ -31,7 +27,7 @@ export async function dequeueRecords(
 ): Promise<void> {
   await tx
     .delete(outbox)
-    .where(and(eq(outbox.recordType, recordType), inArray(outbox.recordId, recordIds)))
+    .where(and(eq(outbox.recordType, recordType), isInList(outbox.recordId, recordIds)))
 }
 
 export async function isQueued(

@@ -1,5 +1,5 @@
 // Writes records as given, for local actions and sync alike. Nothing here touches the outbox.
-import { eq, getTableColumns, gt, inArray, sql, type SQL } from "drizzle-orm"
+import { eq, getTableColumns, gt, sql, type SQL } from "drizzle-orm"
 import { toSnakeCase } from "drizzle-orm/casing"
 import { alias, type SQLiteTable } from "drizzle-orm/sqlite-core"
 
@@ -11,7 +11,7 @@ import { getOrderSearchTerms } from "@/lib/search-terms"
 import { getDescriptionKey, getItemCodeKey, getNameKey, getSearchKey } from "@/lib/text"
 
 import type { Transaction } from "./database"
-import { splitIntoInsertBatches } from "./insert-batches"
+import { insertRows, isInList } from "./json-parameters"
 import { customers, deletedOrders, orderEvents, orders, sessions, settings } from "./schema"
 
 export async function saveSettings(tx: Transaction, record: Settings): Promise<void> {
@@ -20,10 +20,10 @@ export async function saveSettings(tx: Transaction, record: Settings): Promise<v
 
 export async function saveSessions(tx: Transaction, records: LiveSession[]): Promise<void> {
   if (records.length === 0) return
-  await tx
-    .insert(sessions)
-    .values(records)
-    .onConflictDoUpdate({ target: sessions.id, set: buildOverwriteSet(sessions) })
+  await insertRows(tx, sessions, records).onConflictDoUpdate({
+    target: sessions.id,
+    set: buildOverwriteSet(sessions),
+  })
 }
 
 export async function saveCustomers(tx: Transaction, records: Customer[]): Promise<void> {
@@ -34,14 +34,15 @@ export async function saveCustomers(tx: Transaction, records: Customer[]): Promi
     searchKey: getSearchKey(customer.name),
     canonicalId: customer.id,
   }))
-  await tx
-    .insert(customers)
-    .values(rows)
-    .onConflictDoUpdate({ target: customers.id, set: buildOverwriteSet(customers) })
+  await insertRows(tx, customers, rows).onConflictDoUpdate({
+    target: customers.id,
+    set: buildOverwriteSet(customers),
+  })
   await updateCanonicalIds(tx)
 }
 
 export async function saveOrders(tx: Transaction, records: Order[]): Promise<void> {
+  if (records.length === 0) return
   const rows = records.map((order) => ({
     ...order,
     updatedAt: getLatestTimestamp(order),
@@ -50,22 +51,19 @@ export async function saveOrders(tx: Transaction, records: Order[]): Promise<voi
     sortKey: getSortKey(order),
     searchTerms: getOrderSearchTerms(order),
   }))
-  for (const batch of splitIntoInsertBatches(rows)) {
-    await tx
-      .insert(orders)
-      .values(batch)
-      .onConflictDoUpdate({ target: orders.id, set: buildOverwriteSet(orders) })
-  }
+  await insertRows(tx, orders, rows).onConflictDoUpdate({
+    target: orders.id,
+    set: buildOverwriteSet(orders),
+  })
 }
 
 export async function saveEvents(tx: Transaction, records: OrderEvent[]): Promise<void> {
-  for (const batch of splitIntoInsertBatches(records)) {
-    await tx.insert(orderEvents).values(batch).onConflictDoNothing()
-  }
+  if (records.length === 0) return
+  await insertRows(tx, orderEvents, records).onConflictDoNothing()
 }
 
 export async function deleteEvents(tx: Transaction, eventIds: string[]): Promise<void> {
-  await tx.delete(orderEvents).where(inArray(orderEvents.id, eventIds))
+  await tx.delete(orderEvents).where(isInList(orderEvents.id, eventIds))
 }
 
 /** The orders' events stay until the server acknowledges the deletion. */
@@ -74,15 +72,13 @@ export async function replaceOrdersWithTombstones(
   orderIds: string[],
 ): Promise<void> {
   if (orderIds.length === 0) return
-  await tx.delete(orders).where(inArray(orders.id, orderIds))
-  await tx
-    .insert(deletedOrders)
-    .values(orderIds.map((id) => ({ id })))
-    .onConflictDoNothing()
+  await tx.delete(orders).where(isInList(orders.id, orderIds))
+  const tombstones = orderIds.map((id) => ({ id }))
+  await insertRows(tx, deletedOrders, tombstones).onConflictDoNothing()
 }
 
 export async function deleteTombstones(tx: Transaction, orderIds: string[]): Promise<void> {
-  await tx.delete(deletedOrders).where(inArray(deletedOrders.id, orderIds))
+  await tx.delete(deletedOrders).where(isInList(deletedOrders.id, orderIds))
 }
 
 /** Returns an upsert's SET clause, which takes each column but the keys from the inserted row. */

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm"
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
 import type { Customer, LiveSession, Order, OrderEvent, OrderStatus, Settings } from "@/lib/records"
@@ -92,9 +93,11 @@ export const orders = sqliteTable(
     index("orders_by_claim_time").on(table.sessionId, table.reservedAt),
     index("orders_by_item_code").on(table.sessionId, table.itemCodeKey),
     index("orders_by_description").on(table.sessionId, table.descriptionKey, table.itemCodeKey),
-    index("orders_by_status").on(table.status, table.deadlineAt, table.sessionId),
-    index("orders_by_payment_time").on(table.paidAt),
-    index("orders_by_customer").on(table.customerId, table.status),
+    index("pending_orders")
+      .on(table.status, table.deadlineAt, table.sessionId, table.customerId, table.messageSentAt)
+      .where(sql`${table.status} = 'pending'`),
+    index("orders_by_payment_time").on(table.paidAt, table.customerId),
+    index("orders_by_customer").on(table.customerId, table.status, table.paidAt),
   ],
 )
 
@@ -125,16 +128,7 @@ export const sessionTotals = sqliteTable(
   (table) => [primaryKey({ columns: [table.status, table.sessionId] })],
 )
 
-/** Maintained by triggers on `orders`. */
-export const orderSearchTerms = sqliteTable(
-  "order_search_terms",
-  {
-    term: text().notNull(),
-    reservedAtSeconds: integer().notNull(),
-    orderRowId: integer().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.term, table.reservedAtSeconds, table.orderRowId] })],
-)
+// `order_search_terms` is created with the triggers, because Drizzle cannot declare WITHOUT ROWID.
 
 /** One row for each record with local changes that the server has not acknowledged. */
 export const outbox = sqliteTable(

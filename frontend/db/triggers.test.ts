@@ -15,8 +15,9 @@ it.each([
   },
   {
     table: "order_search_terms",
-    stored: "SELECT term, order_row_id, reserved_at_seconds FROM order_search_terms",
-    recomputed: "SELECT value, row_id, unixepoch(reserved_at) FROM orders, json_each(search_terms)",
+    stored: "SELECT term, order_row_id, reserved_at_seconds, period FROM order_search_terms",
+    recomputed:
+      "SELECT value, row_id, unixepoch(reserved_at), unixepoch(reserved_at) / 1209600 FROM orders, json_each(search_terms)",
   },
 ])("keeps $table equal to a recomputation after any actions", async ({ stored, recomputed }) => {
   const property = fc.asyncProperty(actionSequences, async (actions) => {

@@ -27,13 +27,6 @@ CREATE TABLE `order_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `order_events_by_order` ON `order_events` (`order_id`);--> statement-breakpoint
-CREATE TABLE `order_search_terms` (
-	`term` text NOT NULL,
-	`reserved_at_seconds` integer NOT NULL,
-	`order_row_id` integer NOT NULL,
-	PRIMARY KEY(`term`, `reserved_at_seconds`, `order_row_id`)
-);
---> statement-breakpoint
 CREATE TABLE `orders` (
 	`row_id` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -64,9 +57,9 @@ CREATE INDEX `orders_by_sort_key` ON `orders` (`session_id`,`sort_key`);--> stat
 CREATE INDEX `orders_by_claim_time` ON `orders` (`session_id`,`reserved_at`);--> statement-breakpoint
 CREATE INDEX `orders_by_item_code` ON `orders` (`session_id`,`item_code_key`);--> statement-breakpoint
 CREATE INDEX `orders_by_description` ON `orders` (`session_id`,`description_key`,`item_code_key`);--> statement-breakpoint
-CREATE INDEX `orders_by_status` ON `orders` (`status`,`deadline_at`,`session_id`);--> statement-breakpoint
-CREATE INDEX `orders_by_payment_time` ON `orders` (`paid_at`);--> statement-breakpoint
-CREATE INDEX `orders_by_customer` ON `orders` (`customer_id`,`status`);--> statement-breakpoint
+CREATE INDEX `pending_orders` ON `orders` (`status`,`deadline_at`,`session_id`,`customer_id`,`message_sent_at`) WHERE "orders"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX `orders_by_payment_time` ON `orders` (`paid_at`,`customer_id`);--> statement-breakpoint
+CREATE INDEX `orders_by_customer` ON `orders` (`customer_id`,`status`,`paid_at`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`record_type` text NOT NULL,
 	`record_id` text NOT NULL,

@@ -25,6 +25,44 @@ it("lists each customer's paid items to pack", async () => {
   ])
 })
 
+describe("with a customer whose claims surround another's", () => {
+  let orderIds: string[]
+  beforeEach(async () => {
+    orderIds = []
+    for (const customerName of ["Bea", "Ana", "Bea"]) {
+      orderIds.push((await seller.addOrder({ customerName })).id)
+      await seller.advanceMinutes(1)
+    }
+  })
+
+  it("ranks owing customers by their earliest deadline", async () => {
+    await seller.actions.extendOrders(orderIds.slice(0, 1), 20)
+    await seller.actions.extendOrders(orderIds.slice(1, 2), 10)
+    expect(await seller.queries.listOwingCustomers(10).queryFn()).toMatchObject([
+      { customerName: "Bea" },
+      { customerName: "Ana" },
+    ])
+  })
+
+  it("ranks paid customers by their latest payment", async () => {
+    for (const orderId of orderIds) {
+      await seller.actions.confirmPayment([orderId])
+      await seller.advanceMinutes(1)
+    }
+    expect(await seller.queries.listPaidCustomers(10).queryFn()).toMatchObject([
+      { customerName: "Bea" },
+      { customerName: "Ana" },
+    ])
+  })
+})
+
+it("counts merged spellings as one owing customer", async () => {
+  const source = await seller.addOrder({ customerName: "Anna" })
+  const target = await seller.addOrder()
+  await seller.actions.mergeCustomers(source.customerId, target.customerId)
+  expect(await seller.queries.getCustomerTotals().queryFn()).toMatchObject({ owingCount: 1 })
+})
+
 describe("findNextUnmessagedCustomer", () => {
   const findNextCustomer = () => seller.queries.findNextUnmessagedCustomer().queryFn()
 

@@ -1,26 +1,14 @@
 // Orders grouped by customer and currency, for collecting and packing.
-import {
-  and,
-  asc,
-  countDistinct,
-  desc,
-  eq,
-  gt,
-  gte,
-  inArray,
-  max,
-  min,
-  sql,
-  type SQL,
-} from "drizzle-orm"
+import { and, asc, countDistinct, desc, eq, inArray, sql, type SQL } from "drizzle-orm"
 
 import { getOnlyRow, type Transaction } from "@/db/database"
-import { customers, orders, sessions, sessionTotals } from "@/db/schema"
+import { isInList } from "@/db/json-parameters"
+import { customers, orders, sessions } from "@/db/schema"
 import { isNonEmpty } from "@/lib/collections"
 import type { Amount } from "@/lib/records"
 
 import { countCustomers } from "./customers"
-import { isPendingOrder, selectOrders, type StoredOrder } from "./orders"
+import { isHolderOrder, isPendingOrder, selectOrders, type StoredOrder } from "./orders"
 import { listStatusTotals } from "./sessions"
 
 export type CustomerOrders = {
@@ -39,26 +27,38 @@ export type CustomerTotals = {
   customerCount: number
 }
 
-type GroupSelection = { condition: SQL; having?: SQL; orderBy: SQL; limit: number }
+type GroupSelection = {
+  condition: SQL
+  /** Must be the order of the index that serves `condition`: a group ranks by its first row there. */
+  orderBy: SQL
+  groupCondition?: SQL
+  limit: number
+}
 
-const isUnmessagedOrder = sql`${orders.messageSentAt} is null`
+const isUnmessagedOrder = sql`${isPendingOrder} and ${orders.messageSentAt} is null`
+
+/** Looks up only the few customers that were merged, which keeps a count inside one index. */
+const canonicalCustomerId = sql`iif(
+  ${orders.customerId} in (select id from customers where merged_into_id > ''),
+  (select canonical_id from customers where id = ${orders.customerId}),
+  ${orders.customerId}
+)`
 
 /** Matches the orders paid since the start of the latest session that has a payment. */
-function isRecentlyPaidOrder(tx: Transaction): SQL {
-  const startedAt = tx
-    .select({ startedAt: max(sessions.startedAt) })
-    .from(sessions)
-    .innerJoin(sessionTotals, eq(sessionTotals.sessionId, sessions.id))
-    .where(and(eq(sessionTotals.status, "paid"), gt(sessionTotals.orderCount, 0)))
-  return gte(orders.paidAt, startedAt)
-}
+const isRecentlyPaidOrder = sql`${orders.paidAt} >= (
+  select started_at from live_sessions as latest
+  where exists (
+    select 1 from session_totals where status = 'paid' and session_id = latest.id and order_count > 0
+  )
+  order by started_at desc limit 1
+)`
 
 async function listCustomerOrders(
   tx: Transaction,
-  { condition, having, orderBy, limit }: GroupSelection,
+  { condition, orderBy, groupCondition, limit }: GroupSelection,
 ): Promise<CustomerOrders[]> {
   const groups = await tx
-    .select({
+    .selectDistinct({
       customerId: customers.canonicalId,
       customerName: sql<string>`(select name from customers as canonical where id = ${customers.canonicalId})`,
       currency: sessions.currency,
@@ -66,14 +66,16 @@ async function listCustomerOrders(
     .from(orders)
     .innerJoin(sessions, eq(sessions.id, orders.sessionId))
     .innerJoin(customers, eq(customers.id, orders.customerId))
-    .where(condition)
-    .groupBy(customers.canonicalId, sessions.currency)
-    .having(having)
+    .where(and(condition, groupCondition))
     .orderBy(orderBy)
     .limit(limit)
   const customerIds = groups.map((group) => group.customerId)
+  const spellingIds = tx
+    .select({ id: customers.id })
+    .from(customers)
+    .where(isInList(customers.canonicalId, customerIds))
   const rows = await selectOrders(tx)
-    .where(and(condition, inArray(customers.canonicalId, customerIds)))
+    .where(and(condition, isHolderOrder, inArray(orders.customerId, spellingIds)))
     .orderBy(asc(orders.deadlineAt))
 
   return groups.flatMap((group) => {
@@ -89,39 +91,36 @@ async function listCustomerOrders(
 export function listOwingCustomers(tx: Transaction, limit: number): Promise<CustomerOrders[]> {
   return listCustomerOrders(tx, {
     condition: isPendingOrder,
-    orderBy: asc(min(orders.deadlineAt)),
+    orderBy: asc(orders.deadlineAt),
     limit,
   })
 }
 
 export function listPaidCustomers(tx: Transaction, limit: number): Promise<CustomerOrders[]> {
   return listCustomerOrders(tx, {
-    condition: isRecentlyPaidOrder(tx),
-    orderBy: desc(max(orders.paidAt)),
+    condition: isRecentlyPaidOrder,
+    orderBy: desc(orders.paidAt),
     limit,
   })
 }
 
 /** Returns the most urgent customer who has a pending order that no message has listed. */
 export async function findNextUnmessagedCustomer(tx: Transaction): Promise<CustomerOrders | null> {
+  const unmessagedIds = tx.select({ id: canonicalCustomerId }).from(orders).where(isUnmessagedOrder)
   const [customer] = await listCustomerOrders(tx, {
     condition: isPendingOrder,
-    having: sql`max(${isUnmessagedOrder})`,
-    orderBy: asc(min(orders.deadlineAt)),
+    groupCondition: inArray(customers.canonicalId, unmessagedIds),
+    orderBy: asc(orders.deadlineAt),
     limit: 1,
   })
   return customer ?? null
 }
 
-async function countCustomersWithOrders(
-  tx: Transaction,
-  condition: SQL | undefined,
-): Promise<number> {
-  const customerIds = tx.select({ id: orders.customerId }).from(orders).where(condition)
+async function countCustomersWithOrders(tx: Transaction, condition: SQL): Promise<number> {
   const rows = await tx
-    .select({ customerCount: countDistinct(customers.canonicalId) })
-    .from(customers)
-    .where(inArray(customers.id, customerIds))
+    .select({ customerCount: countDistinct(canonicalCustomerId) })
+    .from(orders)
+    .where(condition)
   return getOnlyRow(rows).customerCount
 }
 
@@ -129,8 +128,8 @@ export async function getCustomerTotals(tx: Transaction): Promise<CustomerTotals
   return {
     owedTotals: await listStatusTotals(tx, "pending"),
     owingCount: await countCustomersWithOrders(tx, isPendingOrder),
-    unmessagedCount: await countCustomersWithOrders(tx, and(isPendingOrder, isUnmessagedOrder)),
-    paidCount: await countCustomersWithOrders(tx, isRecentlyPaidOrder(tx)),
+    unmessagedCount: await countCustomersWithOrders(tx, isUnmessagedOrder),
+    paidCount: await countCustomersWithOrders(tx, isRecentlyPaidOrder),
     customerCount: await countCustomers(tx),
   }
 }

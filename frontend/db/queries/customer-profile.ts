@@ -12,7 +12,7 @@ import {
   listCustomerSummaries,
   type CustomerSummary,
 } from "./customers"
-import { selectOrders, type StoredOrder } from "./orders"
+import { hasStatus, selectOrders, type StoredOrder } from "./orders"
 
 export type CustomerProfile = CustomerSummary & {
   openOrders: StoredOrder[]
@@ -44,7 +44,7 @@ export async function getCustomerProfile(
     .select({ currency: sessions.currency, totalMinor: sum(orders.priceMinor).mapWith(Number) })
     .from(orders)
     .innerJoin(sessions, eq(sessions.id, orders.sessionId))
-    .where(and(isOrderOf(summary.id), eq(orders.status, "paid")))
+    .where(and(isOrderOf(summary.id), hasStatus("paid")))
     .groupBy(sessions.currency)
   const mergedCustomers = await tx
     .select(customerColumns)
@@ -78,7 +78,7 @@ export function listCustomerSessions(
       title: sessions.title,
       currency: sessions.currency,
       orderCount: count(),
-      totalMinor: sql<number>`sum(iif(${eq(orders.status, "paid")}, ${orders.priceMinor}, 0))`,
+      totalMinor: sql<number>`sum(iif(${hasStatus("paid")}, ${orders.priceMinor}, 0))`,
     })
     .from(orders)
     .innerJoin(sessions, eq(sessions.id, orders.sessionId))

@@ -18,7 +18,7 @@ import { customers, orders } from "@/db/schema"
 import type { Customer } from "@/lib/records"
 import { getNameKey, getSearchKey } from "@/lib/text"
 
-import { isPendingOrder, selectOrders, type StoredOrder } from "./orders"
+import { hasStatus, isPendingOrder, selectOrders, type StoredOrder } from "./orders"
 
 export type CustomerSummary = Pick<Customer, "id" | "name" | "phone"> & {
   pendingCount: number
@@ -28,7 +28,7 @@ export type CustomerSummary = Pick<Customer, "id" | "name" | "phone"> & {
 
 /** Cancelled after its timer ran out. A waitlisted order has no timer: its two times are equal. */
 const isNeverPaidOrder = and(
-  eq(orders.status, "cancelled"),
+  hasStatus("cancelled"),
   gte(orders.cancelledAt, orders.deadlineAt),
   gt(orders.deadlineAt, orders.reservedAt),
 )
@@ -83,7 +83,7 @@ export function listCustomerSummaries(
       name: customers.name,
       phone: customers.phone,
       pendingCount: countOrders(isPendingOrder),
-      paidCount: countOrders(eq(orders.status, "paid")),
+      paidCount: countOrders(hasStatus("paid")),
       neverPaidCount: countOrders(isNeverPaidOrder),
     })
     .from(customers)

@@ -1,7 +1,8 @@
-import { and, asc, eq, inArray, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm"
+import { and, asc, eq, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 
 import type { Transaction } from "@/db/database"
+import { isInList } from "@/db/json-parameters"
 import { customers, orders } from "@/db/schema"
 import type { Order } from "@/lib/records"
 import { getDescriptionKey, getItemCodeKey } from "@/lib/text"
@@ -64,6 +65,6 @@ export function listRelatedClaims(tx: Transaction, subjectIds: string[]): Promis
     .from(subjects)
     .innerJoin(orders, isClaimOn(subjects))
     .innerJoin(customers, eq(customers.id, orders.customerId))
-    .where(inArray(subjects.id, subjectIds))
+    .where(isInList(subjects.id, subjectIds))
     .orderBy(...CLAIM_ORDER)
 }

@@ -131,6 +131,15 @@ describe("searchOrders", () => {
     expect(await seller.queries.searchOrders(query, 10).queryFn()).toEqual([])
   })
 
+  it.each(["si", "silk si"])("finds the newest matches of %j across months", async (query) => {
+    await seller.advanceMinutes(60 * 24 * 60)
+    await seller.addOrder({ itemDescription: "Silver silk top", itemCode: "C1" })
+    expect(await seller.queries.searchOrders(query, 2).queryFn()).toMatchObject([
+      { itemCode: "C1" },
+      { itemCode: "B7" },
+    ])
+  })
+
   it("keeps the newest matches within the limit", async () => {
     expect(await seller.queries.searchOrders("silk", 1).queryFn()).toMatchObject([
       { itemCode: "B7" },

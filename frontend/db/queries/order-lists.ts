@@ -1,14 +1,14 @@
-import { and, asc, desc, eq, gt, inArray, ne, sql, type SQL } from "drizzle-orm"
+import { and, asc, eq, gt, ne, type SQL } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
-import { orderSearchTerms, orders } from "@/db/schema"
+import { orders } from "@/db/schema"
 import { groupItems } from "@/lib/collections"
 import { hasPaymentConflict, isHolder } from "@/lib/order-rules"
-import { splitSearchTerms } from "@/lib/search-terms"
 import { toTimestamp } from "@/lib/timestamp"
 
 import { listRelatedClaims } from "./item-claims"
 import {
+  hasStatus,
   isLateOrder,
   isPendingOrder,
   listOrderEvents,
@@ -29,10 +29,6 @@ export type ListedOrder = StoredOrder & {
   otherHolder: { id: string; customerName: string } | null
   hasPaymentConflict: boolean
 }
-
-/** More words than this do not narrow a search, and SQLite limits compound statements. */
-const MAX_SEARCH_TERM_COUNT = 8
-const MAX_CODE_POINT = "\u{10FFFF}"
 
 export async function addClaimDetails(
   tx: Transaction,
@@ -73,7 +69,7 @@ function getFilterCondition(filter: OrderFilter, now: number): SQL | undefined {
     case "red":
       return isLateOrder(now)
     default:
-      return eq(orders.status, filter)
+      return hasStatus(filter)
   }
 }
 
@@ -108,28 +104,4 @@ export async function listEarlierUnpaidOrders(
   const activeSession = await findActiveSession(tx)
   const isEarlier = activeSession ? ne(orders.sessionId, activeSession.id) : undefined
   return listSortedOrders(tx, and(isPendingOrder, isEarlier), limit)
-}
-
-/** Returns the orders that match every word of `query`, newest first. */
-export async function searchOrders(
-  tx: Transaction,
-  query: string,
-  limit: number,
-): Promise<ListedOrder[]> {
-  const terms = splitSearchTerms(query).slice(0, MAX_SEARCH_TERM_COUNT)
-  if (terms.length === 0) return []
-
-  const matchesPerTerm = terms.map((term) => {
-    // One character is a prefix of most of the history, so it has to be a whole word.
-    const upperBound = term.length === 1 ? term : term + MAX_CODE_POINT
-    return sql`select reserved_at_seconds, order_row_id from ${orderSearchTerms} where term between ${term} and ${upperBound}`
-  })
-  const newestRowIds = sql`(
-    select distinct order_row_id from (${sql.join(matchesPerTerm, sql` intersect `)})
-    order by reserved_at_seconds desc limit ${limit}
-  )`
-  const rows = await selectOrders(tx)
-    .where(inArray(orders.rowId, newestRowIds))
-    .orderBy(desc(orders.reservedAt))
-  return addClaimDetails(tx, rows)
 }

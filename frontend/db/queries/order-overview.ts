@@ -8,7 +8,14 @@ import type { Customer, LiveSession, OrderEvent } from "@/lib/records"
 
 import { getCustomer, isOrderOf, listCustomerOpenOrders } from "./customers"
 import { addClaimDetails, type ListedOrder } from "./order-lists"
-import { findOrder, listOrderEvents, listOrders, selectOrders, type StoredOrder } from "./orders"
+import {
+  findOrder,
+  hasStatus,
+  listOrderEvents,
+  listOrders,
+  selectOrders,
+  type StoredOrder,
+} from "./orders"
 import { getSession } from "./sessions"
 
 export type OrderOverview = {
@@ -55,7 +62,7 @@ async function listScopeOrders(tx: Transaction, scope: MessageScope): Promise<St
     .where(
       and(
         isOrderOf(order.canonicalCustomerId),
-        eq(orders.status, order.status),
+        hasStatus(order.status),
         eq(orders.sessionId, order.sessionId),
       ),
     )

@@ -2,8 +2,9 @@ import { and, asc, desc, eq, gt, inArray, lte, min, sql, type SQL } from "drizzl
 
 import { orderColumns } from "@/db/columns"
 import { getOnlyRow, type Transaction } from "@/db/database"
+import { isInList } from "@/db/json-parameters"
 import { customers, orderEvents, orders, sessions } from "@/db/schema"
-import type { OrderEvent, PricedOrder } from "@/lib/records"
+import type { OrderEvent, OrderStatus, PricedOrder } from "@/lib/records"
 import { toTimestamp } from "@/lib/timestamp"
 
 /** `canonicalCustomerId` is the same for all spellings of a customer that were merged. */
@@ -14,7 +15,13 @@ export type PendingOrder = Pick<
   "id" | "status" | "deadlineAt" | "customerName" | "itemDescription" | "priceMinor" | "currency"
 >
 
-export const isPendingOrder = eq(orders.status, "pending")
+/** Inlined, because a bound status would make SQLite recompile the statement for a partial index. */
+export function hasStatus(status: OrderStatus): SQL {
+  return eq(orders.status, status).inlineParams()
+}
+
+export const isPendingOrder = hasStatus("pending")
+export const isHolderOrder = inArray(orders.status, ["pending", "paid"])
 
 export function isLateOrder(now: number): SQL | undefined {
   return and(isPendingOrder, lte(orders.deadlineAt, toTimestamp(now)))
@@ -36,7 +43,7 @@ export function selectOrders(tx: Transaction) {
 /** Returns the orders that exist among `orderIds`, by claim time. */
 export function listOrders(tx: Transaction, orderIds: string[]): Promise<StoredOrder[]> {
   return selectOrders(tx)
-    .where(inArray(orders.id, orderIds))
+    .where(isInList(orders.id, orderIds))
     .orderBy(asc(orders.reservedAt), asc(orders.rowId))
 }
 
@@ -50,7 +57,7 @@ export function listOrderEvents(tx: Transaction, orderIds: string[]): Promise<Or
   return tx
     .select()
     .from(orderEvents)
-    .where(inArray(orderEvents.orderId, orderIds))
+    .where(isInList(orderEvents.orderId, orderIds))
     .orderBy(desc(orderEvents.at), desc(sql`rowid`))
 }
 

@@ -15,6 +15,7 @@ import {
 } from "drizzle-orm"
 
 import { getOnlyRow, type Transaction } from "@/db/database"
+import { isInList } from "@/db/json-parameters"
 import { customers, orders, sessions, sessionTotals } from "@/db/schema"
 import type { Amount, LiveSession, OrderStatus } from "@/lib/records"
 
@@ -56,7 +57,7 @@ async function addSummaries(
   const totals = await tx
     .select()
     .from(sessionTotals)
-    .where(and(hasAnyStatus, inArray(sessionTotals.sessionId, sessionIds)))
+    .where(and(hasAnyStatus, isInList(sessionTotals.sessionId, sessionIds)))
   const lateCounts = await tx
     .select({ sessionId: orders.sessionId, orderCount: count() })
     .from(orders)
@@ -159,6 +160,8 @@ export function listStatusTotals(
   status: OrderStatus,
   since?: string,
 ): Promise<Amount[]> {
+  const selectSessionIds = (startedAt: string) =>
+    tx.select({ id: sessions.id }).from(sessions).where(gte(sessions.startedAt, startedAt))
   return tx
     .select({
       currency: sessions.currency,
@@ -168,7 +171,7 @@ export function listStatusTotals(
     .innerJoin(sessionTotals, eq(sessionTotals.sessionId, sessions.id))
     .where(
       and(
-        since ? gte(sessions.startedAt, since) : undefined,
+        since ? inArray(sessions.id, selectSessionIds(since)) : undefined,
         eq(sessionTotals.status, status),
         gt(sessionTotals.orderCount, 0),
       ),

@@ -1,11 +1,11 @@
-import { and, desc, eq, inArray, type SQL } from "drizzle-orm"
+import { and, desc, eq, sql, type SQL } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
 import { orders } from "@/db/schema"
 import { getNextItemCode } from "@/lib/item-code"
 import { getDescriptionKey, getItemCodeKey } from "@/lib/text"
 
-import { selectOrders, type StoredOrder } from "./orders"
+import { isHolderOrder, selectOrders, type StoredOrder } from "./orders"
 
 export type ItemSuggestions = {
   nextItemCode: string | null
@@ -53,15 +53,9 @@ async function findUnusedItemCode(
   return null
 }
 
-async function findLatestHolder(
-  tx: Transaction,
-  sessionId: string,
-  condition?: SQL,
-): Promise<StoredOrder | null> {
+async function findLatestHolder(tx: Transaction, condition: SQL): Promise<StoredOrder | null> {
   const [order] = await selectOrders(tx)
-    .where(
-      and(eq(orders.sessionId, sessionId), inArray(orders.status, ["pending", "paid"]), condition),
-    )
+    .where(and(isHolderOrder, condition))
     .orderBy(desc(orders.reservedAt), desc(orders.rowId))
     .limit(1)
   return order ?? null
@@ -73,7 +67,11 @@ export async function findContestedOrder(
   sessionId: string,
   description: string,
 ): Promise<StoredOrder | null> {
-  const hasDescription = eq(orders.descriptionKey, getDescriptionKey(description))
-  const match = description === "" ? null : await findLatestHolder(tx, sessionId, hasDescription)
-  return match ?? findLatestHolder(tx, sessionId)
+  // As a subquery, so that SQLite searches by description instead of scanning by claim time.
+  const hasDescription = sql`${orders.rowId} in (
+    select row_id from orders
+    where session_id = ${sessionId} and description_key = ${getDescriptionKey(description)}
+  )`
+  const match = description === "" ? null : await findLatestHolder(tx, hasDescription)
+  return match ?? findLatestHolder(tx, eq(orders.sessionId, sessionId))
 }

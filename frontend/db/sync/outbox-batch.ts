@@ -3,6 +3,7 @@ import { and, eq, notInArray, sql, type SQL } from "drizzle-orm"
 
 import { customerColumns, orderColumns } from "@/db/columns"
 import type { Transaction } from "@/db/database"
+import { isInList } from "@/db/json-parameters"
 import {
   customers,
   deletedOrders,
@@ -16,7 +17,6 @@ import {
 import { getSettings } from "@/db/singletons"
 import type { components } from "@/services/api/schema.generated"
 
-import { isInList } from "./conditions"
 import type { SentRow } from "./outbox-results"
 
 type Schemas = components["schemas"]

@@ -2,9 +2,8 @@
 import { and, eq, exists, or, sql, type SQL } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
+import { isInList } from "@/db/json-parameters"
 import { orderEvents, orders, outbox } from "@/db/schema"
-
-import { isInList } from "./conditions"
 
 type OutboxRow = typeof outbox.$inferSelect
 

@@ -2,6 +2,7 @@
 import { and, eq, inArray } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
+import { isInList } from "@/db/json-parameters"
 import { dequeueRecords, SINGLETON_RECORD_ID } from "@/db/outbox"
 import {
   replaceOrdersWithTombstones,
@@ -15,7 +16,6 @@ import { orderEvents, outbox, settings, type OutboxRecordType } from "@/db/schem
 import type { Settings } from "@/lib/records"
 import type { components } from "@/services/api/schema.generated"
 
-import { isInList } from "./conditions"
 import { requeueChildren } from "./outbox-results"
 
 export type SyncRecords = components["schemas"]["SyncRecords"]
