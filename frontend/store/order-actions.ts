@@ -20,7 +20,6 @@ export type OrderActions = {
   extendOrders(orderIds: string[], minutes: number): Promise<BatchResult>
   cancelOrders(orderIds: string[], reason: string | null): Promise<BatchResult & ReleaseResult>
   deleteOrder(orderId: string): Promise<ReleaseResult>
-  markMessageSent(orderIds: string[]): Promise<void>
   /** Settles a payment on one phone against a later cancellation on another. */
   keepAsPaid(orderId: string): Promise<void>
 }
@@ -91,13 +90,6 @@ export function createOrderActions(runAction: RunAction, undo: UndoState): Order
         const changes = [await writer.deleteOrder(order)]
         await undo.offerUndo(writer, { type: "deleted", orders: [order] }, changes)
         return { promotableOrderIds: await listPromotableOrderIds(writer.tx, changes) }
-      }),
-
-    markMessageSent: (orderIds) =>
-      runAction(async (writer) => {
-        const orders = await listOrders(writer.tx, orderIds)
-        const updates = buildUpdates(orders, { messageSentAt: toTimestamp(writer.now) })
-        await writer.updateOrders(updates, { type: "messaged" })
       }),
 
     keepAsPaid: (orderId) =>

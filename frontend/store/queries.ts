@@ -14,8 +14,9 @@ import {
   listCustomerSessions,
 } from "@/db/queries/customer-profile"
 import { searchCustomers } from "@/db/queries/customers"
-import { listEarlierUnpaidOrders, listSessionOrders, searchOrders } from "@/db/queries/order-lists"
+import { listEarlierUnpaidOrders, listSessionOrders } from "@/db/queries/order-lists"
 import { findMessageSubject, findOrderOverview } from "@/db/queries/order-overview"
+import { searchOrders } from "@/db/queries/order-search"
 import { countLateOrders, listOrders, listPendingOrderIds } from "@/db/queries/orders"
 import {
   countSessionCustomers,
@@ -27,6 +28,8 @@ import {
 } from "@/db/queries/sessions"
 import { findContestedOrder, getItemSuggestions } from "@/db/queries/suggestions"
 import { getPreferences, getQrImage, getSettings } from "@/db/singletons"
+
+import { reuseUnchangedRows } from "./structural-sharing"
 
 export type Query<Data> = { queryKey: unknown[]; queryFn: () => Promise<Data> }
 
@@ -41,6 +44,7 @@ export function createQueryClient(): QueryClient {
         staleTime: Infinity,
         gcTime: 0,
         retry: false,
+        structuralSharing: reuseUnchangedRows,
         throwOnError: true,
       },
     },

@@ -32,7 +32,7 @@ export type OrderChange = { before: Order; after: Order | null; eventId: string 
 
 export type RecordWriter = Awaited<ReturnType<typeof createRecordWriter>>
 
-/** Runs one user action in one transaction, then refreshes the screens, the alerts and the sync. */
+/** Runs one user action in one transaction. The screens, alerts and sync follow after it resolves. */
 export type RunAction = <Value>(action: (writer: RecordWriter) => Promise<Value>) => Promise<Value>
 
 /** Writes each local change together with its merge timestamps, its event and its outbox rows. */

@@ -89,3 +89,23 @@ it("refreshes an observed query when a deadline passes", async () => {
   expect(observer.getCurrentResult().data).toBe(1)
   unsubscribe()
 })
+
+describe("the refresh after an action", () => {
+  it("does not delay a claim", async () => {
+    const queryFn = jest
+      .fn()
+      .mockResolvedValueOnce(0)
+      .mockReturnValue(new Promise(() => {}))
+    const observer = new QueryObserver(seller.queryClient, { queryKey: ["unfinished"], queryFn })
+    observer.subscribe(() => {})
+    await seller.addOrder()
+    expect(observer.getCurrentResult().isFetching).toBe(true)
+  })
+
+  it("has finished when a session action resolves", async () => {
+    const observer = new QueryObserver(seller.queryClient, seller.queries.findActiveSession())
+    observer.subscribe(() => {})
+    await seller.actions.endSession(seller.session.id)
+    expect(observer.getCurrentResult().data).toBeNull()
+  })
+})

@@ -7,12 +7,13 @@ import { getPreferences, savePreferences } from "@/db/singletons"
 import { releaseAllHolds } from "@/db/undo-holds"
 import { EMPTY_ORDER_DRAFT, type OrderDraft } from "@/lib/validation"
 import type { Services } from "@/services/services"
-import type { SyncLoop } from "@/sync/sync-loop"
+import type { SyncListeners, SyncLoop } from "@/sync/sync-loop"
 
 import { createAlertStore, type AlertState } from "./alert-store"
 import { createClaimActions, type ClaimActions } from "./claim-actions"
 import { createCustomerActions, type CustomerActions } from "./customer-actions"
 import { createDeadlineWatcher } from "./deadline-watcher"
+import { createMessageActions, type MessageActions } from "./message-actions"
 import { createOrderActions, type OrderActions } from "./order-actions"
 import { createQueries, createQueryClient, type Queries } from "./queries"
 import { createRecordWriter, type RunAction } from "./record-writer"
@@ -24,12 +25,19 @@ import { createUndoStore, type UndoState } from "./undo-store"
 export type SellerStore = {
   queryClient: QueryClient
   queries: Queries
-  actions: ClaimActions & OrderActions & SessionActions & CustomerActions & SettingsActions
+  actions: ClaimActions &
+    OrderActions &
+    MessageActions &
+    SessionActions &
+    CustomerActions &
+    SettingsActions
   /** Quick Add's half-typed claim. */
   draft: StoreApi<OrderDraft>
   undo: StoreApi<UndoState>
   alerts: StoreApi<AlertState>
   sync: SyncLoop
+  /** Resolves when the observed queries show every change so far. */
+  waitForRefresh(): Promise<void>
   /** Stops all background work. The database stays open and scheduled alerts stay scheduled. */
   close(): Promise<void>
 }
@@ -38,8 +46,7 @@ type SellerStoreOptions = {
   database: Database
   services: Services
   i18n: I18n
-  /** The loop calls `onDatabaseChange` after each write of its own that a screen can show. */
-  createSync(onDatabaseChange: () => void): SyncLoop
+  createSync(listeners: SyncListeners): SyncLoop
 }
 
 export async function openSellerStore({
@@ -53,6 +60,7 @@ export async function openSellerStore({
   const { orderDraft } = await database.read(getPreferences)
 
   const queryClient = createQueryClient()
+  const queries = createQueries(database, services.getNow)
   const draft = createStore(() => orderDraft ?? EMPTY_ORDER_DRAFT)
   const alerts = createAlertStore(database, services, i18n)
   const deadlineWatcher = createDeadlineWatcher(
@@ -60,7 +68,14 @@ export async function openSellerStore({
     services.getNow,
     () => void refreshQueries(),
   )
-  const sync = createSync(() => void publishChange())
+  const sync = createSync({
+    onDatabaseChange: () => void publishChange(),
+    onOutboxChange() {
+      void queryClient.invalidateQueries(queries.getOutboxCounts())
+      void queryClient.invalidateQueries(queries.listFailedRecords())
+    },
+  })
+  let lastRefresh = Promise.resolve()
 
   /** Never rejects: a screen reports its own failed query. */
   async function refreshQueries(): Promise<void> {
@@ -68,7 +83,7 @@ export async function openSellerStore({
   }
 
   async function publishChange(): Promise<void> {
-    await refreshQueries()
+    await (lastRefresh = refreshQueries())
     void alerts.getState().updateAlerts()
   }
 
@@ -78,8 +93,14 @@ export async function openSellerStore({
       action(await createRecordWriter(tx, services, (callback) => commitCallbacks.push(callback))),
     )
     for (const callback of commitCallbacks) callback()
-    await publishChange()
-    sync.requestSync()
+    void publishChange().then(sync.requestSync)
+    return value
+  }
+
+  // For the actions after which a screen decides its next step from the refreshed queries.
+  const runActionAndRefresh: RunAction = async (action) => {
+    const value = await runAction(action)
+    await lastRefresh
     return value
   }
 
@@ -107,18 +128,20 @@ export async function openSellerStore({
 
   return {
     queryClient,
-    queries: createQueries(database, services.getNow),
+    queries,
     actions: {
       ...createClaimActions(runAction, undo.getState()),
       ...createOrderActions(runAction, undo.getState()),
-      ...createSessionActions(runAction),
+      ...createMessageActions(runActionAndRefresh),
+      ...createSessionActions(runActionAndRefresh),
       ...createCustomerActions(runAction),
-      ...createSettingsActions(runAction),
+      ...createSettingsActions(runActionAndRefresh),
     },
     draft,
     undo,
     alerts,
     sync,
+    waitForRefresh: () => lastRefresh,
 
     async close() {
       unsubscribeFromLifecycle()

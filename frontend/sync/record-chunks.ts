@@ -13,8 +13,8 @@ const NO_RECORDS: SyncRecords = {
 export const MAX_UNSPLIT_RECORD_COUNT = 100
 
 // A Save waits for the chunk that is being written, so each should take about as long as a Save.
-const CHUNK_SIZE = 20
-const EVENT_CHUNK_SIZE = 100
+export const CHUNK_SIZE = 50
+const EVENT_CHUNK_SIZE = 250
 
 export function countRecords({ settings, ...lists }: SyncRecords): number {
   const { sessions, customers, orders, events, deletedOrderIds } = lists

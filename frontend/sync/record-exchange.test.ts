@@ -3,6 +3,8 @@ import { RouteError } from "@/test/server/responses"
 import { buildSessionChanges } from "@/test/server/sample-records"
 import { advanceTime, EMAIL, signInPhone } from "@/test/server/scenario"
 
+import { CHUNK_SIZE } from "./record-chunks"
+
 const HOUR_MS = 3_600_000
 const FAILURES_SQL = "select record_type, failure_reason, failure_field from outbox order by 1"
 
@@ -25,7 +27,7 @@ describe("transactions", () => {
   })
 
   it("applies a large page in many transactions", async () => {
-    expect(await countTransactionsOfPull(200)).toBeGreaterThan(10)
+    expect(await countTransactionsOfPull(10 * CHUNK_SIZE)).toBeGreaterThan(10)
   })
 
   it("does not refresh the screens for an idle poll", async () => {
@@ -33,6 +35,30 @@ describe("transactions", () => {
     const invalidateQueries = jest.spyOn(phone.store.queryClient, "invalidateQueries")
     await phone.store.sync.syncNow()
     expect(invalidateQueries).not.toHaveBeenCalled()
+  })
+
+  it("refreshes only the outbox's queries when a push comes back unchanged", async () => {
+    const { server, phone } = await signInPhone()
+    server.mode = "down"
+    await phone.createOrder()
+    server.mode = "up"
+    const invalidateQueries = jest.spyOn(phone.store.queryClient, "invalidateQueries")
+    await phone.store.sync.syncNow()
+    expect(invalidateQueries.mock.calls.map(([filters]) => filters?.queryKey)).toEqual([
+      ["outboxCounts"],
+      ["failedRecords"],
+    ])
+  })
+
+  it("refreshes every query when the response to a push brings other records", async () => {
+    const { server, phone, records } = await signInPhone()
+    server.mode = "down"
+    await phone.createOrder()
+    records.pushChanges(buildSessionChanges(1))
+    server.mode = "up"
+    const invalidateQueries = jest.spyOn(phone.store.queryClient, "invalidateQueries")
+    await phone.store.sync.syncNow()
+    expect(invalidateQueries).toHaveBeenCalledWith()
   })
 
   it("completes a Save in the middle of a large page", async () => {

@@ -1,4 +1,6 @@
 // One POST /sync: its request, and what its response or its refusal does to the database.
+import isEqual from "fast-deep-equal"
+
 import { SINGLETON_RECORD_ID } from "@/db/outbox"
 import { getSyncState, saveSyncState, type SyncState } from "@/db/singletons"
 import type { OutboxBatch } from "@/db/sync/outbox-batch"
@@ -44,26 +46,42 @@ function hasStateChanged(previous: SyncState, next: SyncState): boolean {
   )
 }
 
+/** True for the usual response to a push, which holds nothing but the records as they were sent. */
+function isEcho(records: SyncRecords, changes: Schemas["SyncChanges"]): boolean {
+  const indexRecords = ({ sessions, customers, orders, events }: Schemas["SyncChanges"]) =>
+    Object.fromEntries(
+      [sessions, customers, orders, events].flatMap(
+        (list) => list?.map((record) => [record.id, record]) ?? [],
+      ),
+    )
+  return (
+    records.settings === null &&
+    records.deletedOrderIds.length === 0 &&
+    isEqual(indexRecords(records), indexRecords(changes))
+  )
+}
+
 /** The cursor is stored last, so an interruption only repeats the page. */
 async function applySyncResponse(
-  { database, reportChange }: SyncContext,
+  { database, reportChange, reportOutboxChange }: SyncContext,
   records: SyncRecords,
-  sentRows: SentRow[],
+  batch: OutboxBatch,
   nextState: SyncState,
 ): Promise<void> {
-  const { chunks, remainder } = splitRecords(records, sentRows)
+  const { chunks, remainder } = splitRecords(records, batch.rows)
   for (const chunk of chunks) {
     await database.write((tx) => applyServerRecords(tx, chunk))
     reportChange()
-    // Lets taps, rendering and the database tasks that they queue run between chunks.
-    await new Promise((resolve) => setTimeout(resolve, 0))
+    // A tap's write and the reads that follow it go before the next chunk.
+    await database.waitUntilIdle()
   }
   await database.write(async (tx) => {
-    await acknowledgeRows(tx, sentRows)
+    await acknowledgeRows(tx, batch.rows)
     await applyServerRecords(tx, remainder)
     await saveSyncState(tx, nextState)
   })
-  reportChange()
+  if (isEcho(records, batch.changes)) reportOutboxChange()
+  else reportChange()
 }
 
 async function markInvalidRecords(
@@ -85,9 +103,10 @@ async function markInvalidRecords(
 
 export async function exchangeRecords(
   context: SyncContext,
-  { rows, changes }: OutboxBatch,
+  batch: OutboxBatch,
 ): Promise<ExchangeResult> {
   const { database, reportChange } = context
+  const { rows, changes } = batch
   const state = await database.read(getSyncState)
 
   let response: TimedResponse
@@ -108,7 +127,7 @@ export async function exchangeRecords(
     hasCompletedFirstSync: state.hasCompletedFirstSync || !hasMore,
   }
   if (rows.length > 0 || countRecords(records) > 0) {
-    await applySyncResponse(context, records, rows, nextState)
+    await applySyncResponse(context, records, batch, nextState)
   } else if (hasStateChanged(state, nextState)) {
     await database.write((tx) => saveSyncState(tx, nextState))
   }

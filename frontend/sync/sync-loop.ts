@@ -38,12 +38,14 @@ export type SyncLoop = {
   stop(): Promise<void>
 }
 
-type SyncLoopOptions = {
+/** The loop calls one of these after each write of its own that a screen can show. */
+export type SyncListeners = { onDatabaseChange(): void; onOutboxChange(): void }
+
+type SyncLoopOptions = SyncListeners & {
   database: Database
   services: Services
   gateway: Gateway
   authSession: AuthSession
-  onDatabaseChange(): void
 }
 
 export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
@@ -64,11 +66,13 @@ export function createSyncLoop(options: SyncLoopOptions): SyncLoop {
     database: {
       read: (task) => runUntilAborted(signal, () => database.read(task)),
       write: (task) => runUntilAborted(signal, () => database.write(task)),
+      waitUntilIdle: database.waitUntilIdle,
     },
     gateway,
     authorizeRequest: (send) => runUntilAborted(signal, () => authSession.authorizeRequest(send)),
     getNow: services.getNow,
     reportChange,
+    reportOutboxChange: options.onOutboxChange,
     syncRecords: recordTask.runNow,
   }
 

@@ -17,12 +17,14 @@ export function useTileActions(order: Order): TileActions {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const { device } = useServices()
-  const { actions } = useSeller()
+  const { actions, waitForRefresh } = useSeller()
   const { extendAction, paidAction } = useOrderSheetActions([order.id])
 
   const extendOrder = useAsyncAction(async () => {
     await actions.extendOrders([order.id], QUICK_EXTENSION_MINUTES)
     device.playHaptic("selection")
+    // A second tap is ignored for as long as the card still shows this button.
+    await waitForRefresh()
   })
 
   const remindAction: IconAction = {

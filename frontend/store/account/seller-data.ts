@@ -50,8 +50,8 @@ export async function openSellerData(options: SellerDataOptions): Promise<Seller
       database,
       services,
       i18n,
-      createSync: (onDatabaseChange) =>
-        createSyncLoop({ database, services, gateway, authSession, onDatabaseChange }),
+      createSync: (listeners) =>
+        createSyncLoop({ database, services, gateway, authSession, ...listeners }),
     })
   } catch (error) {
     await database.close()
