@@ -64,6 +64,13 @@ describe("the queue", () => {
     expect(await listRows()).toEqual([{ id: "a" }, { id: "c" }])
   })
 
+  it("rejects with SQLite's error, which holds no parameter", async () => {
+    await database.write((tx) => insertRow(tx, "Ana"))
+    await expect(database.write((tx) => insertRow(tx, "Ana"))).rejects.toMatchObject({
+      message: "UNIQUE constraint failed: deleted_orders.id",
+    })
+  })
+
   it("commits queued writes before closing", async () => {
     void database.write((tx) => insertRow(tx, "a"))
     await database.close()

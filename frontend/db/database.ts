@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from "drizzle-orm"
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core"
 import { drizzle } from "drizzle-orm/sqlite-proxy"
 
@@ -25,6 +26,11 @@ export type Database = {
   close(): Promise<void>
 }
 
+/** Drizzle's message lists the bound parameters, which would put customers' data in the device log. */
+function rethrowWithoutParameters(error: unknown): never {
+  throw error instanceof DrizzleQueryError ? error.cause : error
+}
+
 /** Takes ownership of `connection`, and closes it if the file cannot be migrated. */
 export async function createDatabase(connection: SqliteConnection): Promise<Database> {
   const db = drizzle(
@@ -49,7 +55,7 @@ export async function createDatabase(connection: SqliteConnection): Promise<Data
 
   function enqueueTask<Value>(start: Promise<void>, task: () => Promise<Value>): Promise<Value> {
     if (isClosed) return Promise.reject(new Error("The database is closed"))
-    const result = start.then(task)
+    const result = start.then(task).catch(rethrowWithoutParameters)
     queueEnd = Promise.allSettled([queueEnd, result]).then(() => {})
     return result
   }

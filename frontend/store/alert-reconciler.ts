@@ -1,4 +1,5 @@
 import { subMinutes } from "date-fns/subMinutes"
+import isEqual from "fast-deep-equal"
 
 import type { PendingOrder } from "@/db/queries/orders"
 import { planAlerts, WARNING_LEAD_MINUTES, type PlannedAlert } from "@/lib/alert-plan"
@@ -45,7 +46,7 @@ export function createAlertReconciler(notifier: Notifier): AlertReconciler {
 
       const cancelledIds = new Set(listOutdatedOrderIds(pendingOrders, now))
       for (const [id, alerts] of scheduledById) {
-        if (JSON.stringify(alerts) !== JSON.stringify(plannedById.get(id))) cancelledIds.add(id)
+        if (!isEqual(alerts, plannedById.get(id))) cancelledIds.add(id)
       }
 
       // Cancelling comes first, so that the total never exceeds the limit.

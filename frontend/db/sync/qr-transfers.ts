@@ -1,12 +1,12 @@
 import { sql } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
+import { isQueued, SINGLETON_RECORD_ID } from "@/db/outbox"
 import { qrImage, settings } from "@/db/schema"
 import { getQrImage, getSyncState, saveQrImage } from "@/db/singletons"
 
 import { listSendableRows } from "./outbox-batch"
 import { acknowledgeRows, type SentRow } from "./outbox-results"
-import { isSingletonQueued } from "./server-records"
 
 /** A null `pngBase64` removes the server's image. */
 export type QrUpload = { row: SentRow; pngBase64: string | null }
@@ -25,7 +25,7 @@ export async function findQrDownload(tx: Transaction): Promise<QrDownload | null
     .select({ hash: settings.qrImageHash })
     .from(settings)
     .innerJoin(qrImage, sql`${qrImage.hash} is not ${settings.qrImageHash}`)
-  if (!download || (await isSingletonQueued(tx, "qrImage"))) return null
+  if (!download || (await isQueued(tx, "qrImage", SINGLETON_RECORD_ID))) return null
   return { ...download, cursor: (await getSyncState(tx)).cursor }
 }
 
@@ -35,7 +35,7 @@ export async function acknowledgeQrUpload(
   hash: string | null,
 ): Promise<void> {
   await acknowledgeRows(tx, [row])
-  if (!(await isSingletonQueued(tx, "qrImage"))) await saveQrImage(tx, { hash })
+  if (!(await isQueued(tx, "qrImage", SINGLETON_RECORD_ID))) await saveQrImage(tx, { hash })
 }
 
 export async function saveQrDownload(

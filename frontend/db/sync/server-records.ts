@@ -3,7 +3,7 @@ import { and, eq, inArray } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
 import { isInList } from "@/db/json-parameters"
-import { dequeueRecords, SINGLETON_RECORD_ID } from "@/db/outbox"
+import { dequeueRecords, isQueued, SINGLETON_RECORD_ID } from "@/db/outbox"
 import {
   replaceOrdersWithTombstones,
   saveCustomers,
@@ -20,38 +20,23 @@ import { requeueChildren } from "./outbox-results"
 
 export type SyncRecords = components["schemas"]["SyncRecords"]
 
-async function listQueuedIds(
-  tx: Transaction,
-  recordType: OutboxRecordType,
-  ids: string[],
-): Promise<string[]> {
-  if (ids.length === 0) return []
-  const rows = await tx
-    .select({ id: outbox.recordId })
-    .from(outbox)
-    .where(and(eq(outbox.recordType, recordType), isInList(outbox.recordId, ids)))
-  return rows.map(({ id }) => id)
-}
-
-export async function isSingletonQueued(
-  tx: Transaction,
-  recordType: "settings" | "qrImage",
-): Promise<boolean> {
-  return (await listQueuedIds(tx, recordType, [SINGLETON_RECORD_ID])).length > 0
-}
-
 async function omitQueuedRecords<Entity extends { id: string }>(
   tx: Transaction,
   recordType: OutboxRecordType,
   records: Entity[],
 ): Promise<Entity[]> {
+  if (records.length === 0) return []
   const ids = records.map(({ id }) => id)
-  const queuedIds = new Set(await listQueuedIds(tx, recordType, ids))
+  const queuedRows = await tx
+    .select({ id: outbox.recordId })
+    .from(outbox)
+    .where(and(eq(outbox.recordType, recordType), isInList(outbox.recordId, ids)))
+  const queuedIds = new Set(queuedRows.map(({ id }) => id))
   return records.filter(({ id }) => !queuedIds.has(id))
 }
 
 async function applySettings(tx: Transaction, record: Settings): Promise<void> {
-  if (!(await isSingletonQueued(tx, "settings"))) return saveSettings(tx, record)
+  if (!(await isQueued(tx, "settings", SINGLETON_RECORD_ID))) return saveSettings(tx, record)
   // These two are read-only, so no local change competes with them.
   await tx
     .update(settings)
