@@ -46,7 +46,7 @@ test("a double tap on Save creates one order and leaves a clean form", async ({
   await expect(phone.getButton("All 1")).toBeVisible()
 })
 
-test("a half-typed claim survives closing the sheet and a visit to another app", async ({
+test("the draft is kept when the sheet closes and the app is backgrounded", async ({
   phone,
   startStream,
 }) => {
@@ -125,4 +125,18 @@ test("a half-typed claim returns after a waitlist entry interrupts it", async ({
 
   await expect(phone.getField("Item")).toHaveValue("Wool coat")
   await expect(phone.getField("Price")).toHaveValue("33")
+})
+
+test("the focused field and Save stay in view in the height that a keyboard leaves", async ({
+  phone,
+  startStream,
+}) => {
+  await startStream(ANA_JACKET)
+  await phone.tapButton("New reservation")
+  await phone.getField("Customer").click()
+
+  await phone.page.setViewportSize({ width: 360, height: 340 })
+
+  await expect(phone.getField("Customer")).toBeInViewport({ ratio: 1 })
+  await expect(phone.getButton("Save")).toBeInViewport({ ratio: 1 })
 })

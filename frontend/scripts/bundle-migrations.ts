@@ -1,7 +1,6 @@
 // Writes the SQL migrations as JSON, which Metro and Jest import without a loader.
-import { writeFileSync } from "node:fs"
-
 import { readMigrationFiles } from "drizzle-orm/migrator"
+import { writeFileSync } from "node:fs"
 
 const migrations = readMigrationFiles({ migrationsFolder: "db/migrations" }).map((migration) =>
   migration.sql.map((statement) => statement.trim()),
