@@ -7,7 +7,7 @@ import { resolveCanonicalId } from "@/lib/customer-merges"
 import { getLatestTimestamp } from "@/lib/merge-groups"
 import { getSortKey } from "@/lib/order-rules"
 import type { Customer, LiveSession, Order, OrderEvent, Settings } from "@/lib/records"
-import { getOrderSearchTerms } from "@/lib/search-terms"
+import { getOrderSearchTerms, listSuffixes } from "@/lib/search-terms"
 import { getDescriptionKey, getItemCodeKey, getNameKey, getSearchKey } from "@/lib/text"
 
 import type { Transaction } from "./database"
@@ -28,12 +28,16 @@ export async function saveSessions(tx: Transaction, records: LiveSession[]): Pro
 
 export async function saveCustomers(tx: Transaction, records: Customer[]): Promise<void> {
   if (records.length === 0) return
-  const rows = records.map((customer) => ({
-    ...customer,
-    nameKey: getNameKey(customer.name),
-    searchKey: getSearchKey(customer.name),
-    canonicalId: customer.id,
-  }))
+  const rows = records.map((customer) => {
+    const searchKey = getSearchKey(customer.name)
+    return {
+      ...customer,
+      nameKey: getNameKey(customer.name),
+      searchKey,
+      searchSuffixes: listSuffixes(searchKey),
+      canonicalId: customer.id,
+    }
+  })
   await insertRows(tx, customers, rows).onConflictDoUpdate({
     target: customers.id,
     set: buildOverwriteSet(customers),

@@ -51,6 +51,7 @@ export const customers = sqliteTable(
     // Derived by saveCustomers.
     nameKey: text().notNull(),
     searchKey: text().notNull(),
+    searchSuffixes: text({ mode: "json" }).$type<string[]>().notNull(),
     canonicalId: text().notNull(),
   },
   (table) => [
@@ -96,6 +97,9 @@ export const orders = sqliteTable(
     index("pending_orders")
       .on(table.status, table.deadlineAt, table.sessionId, table.customerId, table.messageSentAt)
       .where(sql`${table.status} = 'pending'`),
+    index("cancelled_orders")
+      .on(table.customerId, table.status, table.cancelledAt, table.deadlineAt, table.reservedAt)
+      .where(sql`${table.status} = 'cancelled'`),
     index("orders_by_payment_time").on(table.paidAt, table.customerId),
     index("orders_by_customer").on(table.customerId, table.status, table.paidAt),
   ],
@@ -128,7 +132,8 @@ export const sessionTotals = sqliteTable(
   (table) => [primaryKey({ columns: [table.status, table.sessionId] })],
 )
 
-// `order_search_terms` is created with the triggers, because Drizzle cannot declare WITHOUT ROWID.
+// The search indexes `order_search_terms` and `customer_name_suffixes` are created beside their
+// triggers, because Drizzle cannot declare WITHOUT ROWID.
 
 /** One row for each record with local changes that the server has not acknowledged. */
 export const outbox = sqliteTable(

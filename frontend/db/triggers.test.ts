@@ -19,6 +19,11 @@ it.each([
     recomputed:
       "SELECT value, row_id, unixepoch(reserved_at), unixepoch(reserved_at) / 1209600 FROM orders, json_each(search_terms)",
   },
+  {
+    table: "customer_name_suffixes",
+    stored: "SELECT suffix, customer_id FROM customer_name_suffixes",
+    recomputed: "SELECT value, customers.id FROM customers, json_each(search_suffixes)",
+  },
 ])("keeps $table equal to a recomputation after any actions", async ({ stored, recomputed }) => {
   const property = fc.asyncProperty(actionSequences, async (actions) => {
     const seller = await openTestSeller()

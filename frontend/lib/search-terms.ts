@@ -15,3 +15,14 @@ export function getOrderSearchTerms(order: Order): string[] {
   const codes = order.itemCode ? `${order.itemCode} ${getItemCodeKey(order.itemCode)}` : ""
   return [...new Set([order.customerName, order.itemDescription, codes].flatMap(splitSearchTerms))]
 }
+
+/** Returns "ana", "na", "a" and "" for "ana". */
+export function listSuffixes(text: string): string[] {
+  const codePoints = [...text]
+  return [...codePoints.map((_, index) => codePoints.slice(index).join("")), ""]
+}
+
+/** Every text that starts with `prefix` sorts between it and the result. */
+export function getPrefixUpperBound(prefix: string): string {
+  return `${prefix}\u{10FFFF}`
+}

@@ -13,7 +13,7 @@ import {
   listCustomerClosedOrders,
   listCustomerSessions,
 } from "@/db/queries/customer-profile"
-import { searchCustomers } from "@/db/queries/customers"
+import { searchCustomers } from "@/db/queries/customer-search"
 import { listEarlierUnpaidOrders, listSessionOrders } from "@/db/queries/order-lists"
 import { findMessageSubject, findOrderOverview } from "@/db/queries/order-overview"
 import { searchOrders } from "@/db/queries/order-search"

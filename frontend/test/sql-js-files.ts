@@ -21,6 +21,8 @@ export class SqlJsFiles implements DatabaseFiles {
     const { Database } = await initSqlJs()
     const bytes = this.files.get(fileName)
     const database = new Database(bytes)
+    // As in the SQLite that expo-sqlite builds.
+    database.run("PRAGMA temp_store = MEMORY")
     this.files.set(fileName, bytes)
     const statements = new Map<string, Statement>()
     return {

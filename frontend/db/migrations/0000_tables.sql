@@ -7,6 +7,7 @@ CREATE TABLE `customers` (
 	`field_updated_at` text NOT NULL,
 	`name_key` text NOT NULL,
 	`search_key` text NOT NULL,
+	`search_suffixes` text NOT NULL,
 	`canonical_id` text NOT NULL
 );
 --> statement-breakpoint
@@ -58,6 +59,7 @@ CREATE INDEX `orders_by_claim_time` ON `orders` (`session_id`,`reserved_at`);-->
 CREATE INDEX `orders_by_item_code` ON `orders` (`session_id`,`item_code_key`);--> statement-breakpoint
 CREATE INDEX `orders_by_description` ON `orders` (`session_id`,`description_key`,`item_code_key`);--> statement-breakpoint
 CREATE INDEX `pending_orders` ON `orders` (`status`,`deadline_at`,`session_id`,`customer_id`,`message_sent_at`) WHERE "orders"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX `cancelled_orders` ON `orders` (`customer_id`,`status`,`cancelled_at`,`deadline_at`,`reserved_at`) WHERE "orders"."status" = 'cancelled';--> statement-breakpoint
 CREATE INDEX `orders_by_payment_time` ON `orders` (`paid_at`,`customer_id`);--> statement-breakpoint
 CREATE INDEX `orders_by_customer` ON `orders` (`customer_id`,`status`,`paid_at`);--> statement-breakpoint
 CREATE TABLE `outbox` (

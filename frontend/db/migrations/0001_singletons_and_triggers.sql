@@ -50,3 +50,21 @@ WHEN old.search_terms <> new.search_terms OR old.reserved_at <> new.reserved_at 
     SELECT unixepoch(new.reserved_at) / 1209600, value, unixepoch(new.reserved_at), new.row_id
     FROM json_each(new.search_terms);
 END;
+--> statement-breakpoint
+-- A name contains a text when one of its suffixes starts with that text.
+CREATE TABLE customer_name_suffixes (
+  suffix text NOT NULL,
+  customer_id text NOT NULL,
+  PRIMARY KEY (suffix, customer_id)
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE TRIGGER customers_after_insert AFTER INSERT ON customers BEGIN
+  INSERT INTO customer_name_suffixes SELECT value, new.id FROM json_each(new.search_suffixes);
+END;
+--> statement-breakpoint
+CREATE TRIGGER customers_after_name_change AFTER UPDATE ON customers
+WHEN old.search_key <> new.search_key BEGIN
+  DELETE FROM customer_name_suffixes
+    WHERE suffix IN (SELECT value FROM json_each(old.search_suffixes)) AND customer_id = old.id;
+  INSERT INTO customer_name_suffixes SELECT value, new.id FROM json_each(new.search_suffixes);
+END;

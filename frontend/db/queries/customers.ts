@@ -16,7 +16,7 @@ import { customerColumns } from "@/db/columns"
 import { getOnlyRow, type Transaction } from "@/db/database"
 import { customers, orders } from "@/db/schema"
 import type { Customer } from "@/lib/records"
-import { getNameKey, getSearchKey } from "@/lib/text"
+import { getNameKey } from "@/lib/text"
 
 import { hasStatus, isPendingOrder, selectOrders, type StoredOrder } from "./orders"
 
@@ -73,7 +73,7 @@ export async function findCustomerByName(tx: Transaction, name: string): Promise
 /** Most recent first. */
 export function listCustomerSummaries(
   tx: Transaction,
-  customerIds: string[] | SQLWrapper,
+  customerIds: SQLWrapper,
 ): Promise<CustomerSummary[]> {
   const countOrders = (condition: SQL | undefined) =>
     tx.$count(orders, and(isOrderOf(customers.id), condition))
@@ -89,22 +89,6 @@ export function listCustomerSummaries(
     .from(customers)
     .where(inArray(customers.id, customerIds))
     .orderBy(desc(customers.lastUsedAt))
-}
-
-/** Returns the most recent customers with a spelling that contains `query`, which may be empty. */
-export function searchCustomers(
-  tx: Transaction,
-  query: string,
-  limit: number,
-): Promise<CustomerSummary[]> {
-  const searchKey = getSearchKey(query).replace(/^@$/, "")
-  const matchingIds = tx
-    .selectDistinct({ id: customers.canonicalId })
-    .from(customers)
-    .where(sql`instr(${customers.searchKey}, ${searchKey}) > 0`)
-    .orderBy(desc(customers.lastUsedAt))
-    .limit(limit)
-  return listCustomerSummaries(tx, matchingIds)
 }
 
 export async function countCustomers(tx: Transaction): Promise<number> {

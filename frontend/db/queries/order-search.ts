@@ -2,14 +2,14 @@ import { desc, inArray, sql, type SQL } from "drizzle-orm"
 
 import type { Transaction } from "@/db/database"
 import { orders } from "@/db/schema"
-import { splitSearchTerms } from "@/lib/search-terms"
+import { getPrefixUpperBound, splitSearchTerms } from "@/lib/search-terms"
 
+import { limitRows } from "./limit-rows"
 import { addClaimDetails, type ListedOrder } from "./order-lists"
 import { selectOrders } from "./orders"
 
 /** More words than this do not narrow a search, and SQLite limits compound statements. */
 const MAX_SEARCH_TERM_COUNT = 8
-const MAX_CODE_POINT = "\u{10FFFF}"
 
 /** Lists the index's periods with one seek each, where DISTINCT would read every row. */
 const WITH_PERIODS = sql`with recursive periods (value) as (
@@ -21,7 +21,7 @@ const WITH_PERIODS = sql`with recursive periods (value) as (
 
 function selectMatches(term: string): SQL {
   // One character is a prefix of most of the history, so it has to be a whole word.
-  const upperBound = term.length === 1 ? term : term + MAX_CODE_POINT
+  const upperBound = term.length === 1 ? term : getPrefixUpperBound(term)
   // With the columns in the order of the ORDER BY, SQLite would sort every match at once.
   return sql`select distinct order_row_id, period, reserved_at_seconds from order_search_terms
     where period in periods and term between ${term} and ${upperBound}`
@@ -41,7 +41,7 @@ export async function searchOrders(
 
   const newestRowIds = sql`(${WITH_PERIODS} select order_row_id from (
     ${sql.join(terms.map(selectMatches), sql` intersect `)}
-    order by period desc, reserved_at_seconds desc, order_row_id desc limit ${limit}
+    order by period desc, reserved_at_seconds desc, order_row_id desc ${limitRows(limit)}
   ))`
   const rows = await selectOrders(tx)
     .where(inArray(orders.rowId, newestRowIds))
