@@ -4,7 +4,7 @@ import { Text } from "react-native"
 
 import { AppStoresProvider } from "@/providers/app-stores-provider"
 import { ClockProvider } from "@/providers/clock-provider"
-import { ScreenVisibilityContext } from "@/providers/screen-visibility"
+import { ScreenProvider } from "@/providers/screen-provider"
 import { buildOrder, MINUTE_MS, START_TIME } from "@/test/factories"
 import { createFakeServices } from "@/test/fake-services"
 
@@ -27,11 +27,11 @@ async function renderCountdown(isVisible: boolean) {
   await renderAsync(
     <AppStoresProvider services={services}>
       <ClockProvider>
-        <ScreenVisibilityContext value={isVisible}>
+        <ScreenProvider isVisible={isVisible}>
           <Profiler id="order" onRender={onCommit}>
             <Parent />
           </Profiler>
-        </ScreenVisibilityContext>
+        </ScreenProvider>
       </ClockProvider>
     </AppStoresProvider>,
   )

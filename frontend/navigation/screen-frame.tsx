@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigationState } from "@react-navigation/native"
-import { use, type ReactElement, type ReactNode } from "react"
+import { type ReactElement, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 
 import { TapGuard, useIsLayoutChanging } from "@/components/tap-guard"
-import { ScreenVisibilityContext } from "@/providers/screen-visibility"
+import { ScreenProvider } from "@/providers/screen-provider"
 
 import { SHEETS } from "./seller-screens"
 
@@ -19,7 +19,7 @@ export function StackFrame({ routeKey, children }: FrameProps): ReactElement {
   const isEntering = useIsLayoutChanging(isFocused ? "focused" : "blurred", "blurred")
   return (
     <View aria-hidden={!isFocused} style={styles.frame}>
-      <ScreenVisibilityContext value={isVisible}>{children}</ScreenVisibilityContext>
+      <ScreenProvider isVisible={isVisible}>{children}</ScreenProvider>
       {isEntering && <TapGuard />}
     </View>
   )
@@ -27,12 +27,7 @@ export function StackFrame({ routeKey, children }: FrameProps): ReactElement {
 
 export function TabFrame({ routeKey, children }: FrameProps): ReactElement {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey)
-  const areTabsVisible = use(ScreenVisibilityContext)
-  return (
-    <ScreenVisibilityContext value={areTabsVisible && isSelected}>
-      {children}
-    </ScreenVisibilityContext>
-  )
+  return <ScreenProvider isVisible={isSelected}>{children}</ScreenProvider>
 }
 
 const styles = StyleSheet.create({ frame: { flex: 1 } })

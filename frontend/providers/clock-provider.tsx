@@ -1,8 +1,8 @@
 import { startOfDay } from "date-fns/startOfDay"
 import {
   createContext,
-  use,
   useEffect,
+  useLayoutEffect,
   useState,
   useSyncExternalStore,
   type ReactElement,
@@ -11,14 +11,11 @@ import {
 import { createStore, type StoreApi } from "zustand/vanilla"
 
 import { useServices } from "./app-stores-provider"
-import { ScreenVisibilityContext } from "./screen-visibility"
 import { useRequiredContext } from "./use-required-context"
 
 const TICK_INTERVAL_MS = 1000
 
 const ClockContext = createContext<StoreApi<number> | null>(null)
-
-const subscribeToNothing = () => () => {}
 
 export function ClockProvider({ children }: { children: ReactNode }): ReactElement {
   const { getNow, lifecycle } = useServices()
@@ -39,13 +36,31 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactEleme
   return <ClockContext value={clock}>{children}</ClockContext>
 }
 
+type ScreenClockProviderProps = { isRunning: boolean; children: ReactNode }
+
+/** Gives a screen its own copy of the clock, so that stopping it re-renders no card. */
+export function ScreenClockProvider({
+  isRunning,
+  children,
+}: ScreenClockProviderProps): ReactElement {
+  const parentClock = useRequiredContext(ClockContext, "ClockProvider")
+  const [clock] = useState(() => createStore(() => parentClock.getState()))
+
+  useLayoutEffect(() => {
+    if (!isRunning) return
+    clock.setState(parentClock.getState())
+    return parentClock.subscribe((now) => clock.setState(now))
+  }, [clock, isRunning, parentClock])
+
+  return <ClockContext value={clock}>{children}</ClockContext>
+}
+
 /** Re-renders only when the selected value changes, and only while the screen is visible. */
 export function useClock<Value extends string | number | boolean>(
   selector: (now: number) => Value,
 ): Value {
   const clock = useRequiredContext(ClockContext, "ClockProvider")
-  const subscribe = use(ScreenVisibilityContext) ? clock.subscribe : subscribeToNothing
-  return useSyncExternalStore(subscribe, () => selector(clock.getState()))
+  return useSyncExternalStore(clock.subscribe, () => selector(clock.getState()))
 }
 
 /** Returns the start of today, for text that changes only at midnight. */

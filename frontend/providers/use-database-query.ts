@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query"
-import { use, useState } from "react"
+import { useState } from "react"
 
 import type { Query } from "@/store/queries"
 
-import { ScreenVisibilityContext } from "./screen-visibility"
+import { useIsScreenVisible } from "./screen-provider"
 
 export type PagedRows<Row> = {
   /** Undefined until the first page has loaded. */
@@ -16,7 +16,7 @@ const PAGE_SIZE = 20
 
 /** Returns the query's current result, or undefined until the first one has loaded. */
 export function useDatabaseQuery<Data>(query: Query<Data>): Data | undefined {
-  const isVisible = use(ScreenVisibilityContext)
+  const isVisible = useIsScreenVisible()
   return useQuery({ ...query, enabled: isVisible, placeholderData: keepPreviousData }).data
 }
 
