@@ -55,3 +55,7 @@ DOCUMENT_SOURCES = (
     _build_source(OrderEvent, "events"),
     _build_source(OrderTombstone, "deletedOrderIds"),
 )
+# An event needs only the existence of its order, so this source renders no document.
+PARENT_ORDER_SOURCE = DocumentSource(
+    Order, "parentOrderIds", _inline_string("parentOrderIds"), _inline_string("")
+)

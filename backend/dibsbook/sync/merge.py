@@ -30,6 +30,8 @@ class RecordSet:
     orders: dict[str, OrderRecord] = field(default_factory=dict)
     events: dict[str, OrderEventRecord] = field(default_factory=dict)
     deleted_order_ids: set[str] = field(default_factory=set)
+    # Orders that exist, but need not be in `orders`.
+    parent_order_ids: set[str] = field(default_factory=set)
 
 
 def merge_changes(stored: RecordSet, changes: SyncChanges) -> RecordSet:

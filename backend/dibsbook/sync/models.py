@@ -104,6 +104,8 @@ class OrderEvent(SyncedModel):
         TABLE_OPTIONS,
     )
 
+    # The foreign key to the order implies the seller. Checking both would slow every insert.
+    seller_id: Mapped[str] = mapped_column(UUID_STRING, primary_key=True, sort_order=-2)
     order_id: Mapped[str] = mapped_column(UUID_STRING)
     type: Mapped[OrderEventType] = mapped_column(String(16))
     minutes: Mapped[int | None] = mapped_column(SmallInteger)

@@ -4,15 +4,17 @@ from dataclasses import dataclass, field
 from functools import cache
 from operator import itemgetter
 
-from sqlalchemy import Connection, Executable, and_, bindparam, select, tuple_, union_all
+from sqlalchemy import Connection, Executable, Select, and_, bindparam, select, union_all
 
 from dibsbook.account.models import Seller
+from dibsbook.errors import InvalidTokenError
 from dibsbook.sync import records
-from dibsbook.sync.documents import DOCUMENT_SOURCES
+from dibsbook.sync.documents import DOCUMENT_SOURCES, PARENT_ORDER_SOURCE, DocumentSource
+from dibsbook.sync.json_table import build_json_table
 from dibsbook.sync.merge import RecordSet
 from dibsbook.sync.schemas import SyncChanges
 
-# A list key of SyncRecords, such as "orders", a seller id and a record id.
+# The key of a DocumentSource, such as "orders", a seller id and a record id.
 RecordReference = tuple[str, str, str]
 
 SELECT_SETTINGS = select(
@@ -23,29 +25,33 @@ SELECT_SETTINGS = select(
 
 SELECT_BY_SEQUENCE = union_all(
     *(
-        select(model.sequence, key_column, model.id, document_column).where(
+        select(model.sequence, key_column, model.id, document_column)
+        .where(
             model.seller_id == bindparam("seller_id"),
             model.sequence.between(bindparam("first"), bindparam("last")),
         )
+        # For a full page, MySQL would otherwise scan all rows of the seller by primary key.
+        .with_hint(model, f"FORCE INDEX (ix_{model.__tablename__}_seller_id_sequence)")
         for model, _, key_column, document_column in DOCUMENT_SOURCES
     )
 )
 
 
-@cache
-def _build_select_by_id(keys: frozenset[str], is_single_seller: bool) -> Executable:
-    """For one seller the statement takes ids, which are twice as fast as (seller id, id) pairs."""
-    return union_all(
-        *(
-            select(key_column, model.seller_id, model.id, document_column).where(
-                and_(model.seller_id == bindparam("seller_id"), model.id.in_(bindparam(key)))
-                if is_single_seller
-                else tuple_(model.seller_id, model.id).in_(bindparam(key))
-            )
-            for model, key, key_column, document_column in DOCUMENT_SOURCES
-            if key in keys
-        )
+def _build_lookup(source: DocumentSource) -> Select[str, str, str, str]:
+    model, key, key_column, document_column = source
+    ids = build_json_table(key, list(model.__table__.primary_key))
+    return (
+        select(key_column, model.seller_id, model.id, document_column)
+        .join_from(ids, model, and_(model.seller_id == ids.c.seller_id, model.id == ids.c.id))
+        # With stale statistics, MySQL could otherwise choose to scan the table.
+        .prefix_with("STRAIGHT_JOIN")
     )
+
+
+@cache
+def _build_select_by_id(keys: frozenset[str]) -> Executable:
+    sources = (*DOCUMENT_SOURCES, PARENT_ORDER_SOURCE)
+    return union_all(*(_build_lookup(source) for source in sources if source.key in keys))
 
 
 @dataclass
@@ -85,19 +91,20 @@ def load_related_records(
     }
     _load_references(connection, references, stored_by_seller)
 
-    # A stored order can have other parents than its pushed copy.
-    parent_references = {
+    further_references = {
         reference
-        for seller_id, stored in stored_by_seller.items()
-        for order in stored.orders.values()
-        for reference in _list_parent_references(seller_id, order)
+        for seller_id, changes in changes_by_seller.items()
+        for reference in _list_further_references(seller_id, changes, stored_by_seller[seller_id])
     }
-    _load_references(connection, parent_references - references, stored_by_seller)
+    _load_references(connection, further_references - references, stored_by_seller)
     return stored_by_seller
 
 
 def _load_settings(connection: Connection, seller_id: str) -> records.StoredSettings:
-    row = connection.execute(SELECT_SETTINGS, {"seller_id": seller_id}).mappings().one()
+    row = connection.execute(SELECT_SETTINGS, {"seller_id": seller_id}).mappings().one_or_none()
+    if row is None:
+        # The seller was erased after the transaction that authenticated this request.
+        raise InvalidTokenError
     return records.StoredSettings.model_validate(row)
 
 
@@ -110,12 +117,24 @@ def _list_references(seller_id: str, changes: SyncChanges) -> Iterator[RecordRef
         yield "orders", seller_id, order.id
         yield "deletedOrderIds", seller_id, order.id
         yield from _list_parent_references(seller_id, order)
+    pushed_order_ids = {order.id for order in changes.orders}
     for event in changes.events:
         yield "events", seller_id, event.id
-        yield "orders", seller_id, event.order_id
-        yield "deletedOrderIds", seller_id, event.order_id
+        if event.order_id not in pushed_order_ids:
+            yield "parentOrderIds", seller_id, event.order_id
     for order_id in changes.deleted_order_ids:
         yield "deletedOrderIds", seller_id, order_id
+
+
+def _list_further_references(
+    seller_id: str, changes: SyncChanges, stored: RecordSet
+) -> Iterator[RecordReference]:
+    # A stored order can have other parents than its pushed copy.
+    for order in stored.orders.values():
+        yield from _list_parent_references(seller_id, order)
+    for event in changes.events:
+        if event.order_id not in stored.parent_order_ids:
+            yield "deletedOrderIds", seller_id, event.order_id
 
 
 def _list_parent_references(seller_id: str, order: records.OrderRecord) -> list[RecordReference]:
@@ -129,13 +148,11 @@ def _load_references(
 ) -> None:
     if not references:
         return
-    is_single_seller = len(stored_by_seller) == 1
-    ids_by_key: dict[str, list[str | tuple[str, str]]] = defaultdict(list)
+    ids_by_key: dict[str, list[tuple[str, str]]] = defaultdict(list)
     for key, seller_id, record_id in references:
-        ids_by_key[key].append(record_id if is_single_seller else (seller_id, record_id))
+        ids_by_key[key].append((seller_id, record_id))
 
-    statement = _build_select_by_id(frozenset(ids_by_key), is_single_seller)
-    rows = connection.execute(statement, {**ids_by_key, "seller_id": next(iter(stored_by_seller))})
+    rows = connection.execute(_build_select_by_id(frozenset(ids_by_key)), ids_by_key)
     for key, seller_id, record_id, document in rows:
         stored = stored_by_seller[seller_id]
         match key:
@@ -149,3 +166,5 @@ def _load_references(
                 stored.events[record_id] = records.OrderEventRecord.model_validate_json(document)
             case "deletedOrderIds":
                 stored.deleted_order_ids.add(record_id)
+            case "parentOrderIds":
+                stored.parent_order_ids.add(record_id)

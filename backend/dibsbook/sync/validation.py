@@ -89,7 +89,7 @@ def _find_violations(
 ) -> Iterator[tuple[RecordType, str, str, InvalidReason]]:
     sessions = stored.sessions | merged.sessions
     customers = stored.customers | merged.customers
-    orders = stored.orders | merged.orders
+    order_ids = stored.parent_order_ids | merged.orders.keys()
 
     for order in merged.orders.values():
         session = sessions.get(order.session_id)
@@ -101,5 +101,5 @@ def _find_violations(
             yield RecordType.ORDER, order.id, "customerId", InvalidReason.MISSING_PARENT
 
     for event in merged.events.values():
-        if event.order_id not in orders:
+        if event.order_id not in order_ids:
             yield RecordType.EVENT, event.id, "orderId", InvalidReason.MISSING_PARENT

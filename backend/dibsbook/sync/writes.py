@@ -1,12 +1,14 @@
 from collections import defaultdict
 from collections.abc import Mapping
+from operator import itemgetter
 from typing import Any
 
-from sqlalchemy import Connection, bindparam, case, delete, update
+from sqlalchemy import Connection, bindparam, case, delete, select, update
 from sqlalchemy.dialects.mysql import Insert, insert
 
 from dibsbook.account.models import Seller
 from dibsbook.schemas import Schema
+from dibsbook.sync.json_table import build_json_table, convert_to_column_type
 from dibsbook.sync.merge import RecordSet
 from dibsbook.sync.models import (
     Customer,
@@ -21,20 +23,28 @@ from dibsbook.sync.records import SettingsRecord
 Row = dict[str, Any]
 
 
-def _build_upsert(model: type[SyncedModel]) -> Insert:
-    statement = insert(model)
+def _build_insert(model: type[SyncedModel], *, is_upsert: bool) -> Insert:
+    """The statement's parameter `rows` takes tuples in the order of the table's columns."""
+    columns = model.__table__.columns
+    rows = build_json_table("rows", list(columns))
+    values = {
+        column.name: convert_to_column_type(rows.c[column.name], column) for column in columns
+    }
+    statement = insert(model).from_select(list(values), select(*values.values()))
+    if not is_upsert:
+        return statement
     return statement.on_duplicate_key_update(
-        {column.name: column for column in statement.inserted if not column.primary_key}
+        {column.name: values[column.name] for column in columns if not column.primary_key}
     )
 
 
 # Parents come before their children.
 WRITE_STATEMENTS: Mapping[type[SyncedModel], Insert] = {
-    LiveSession: _build_upsert(LiveSession),
-    Customer: _build_upsert(Customer),
-    Order: _build_upsert(Order),
-    OrderEvent: insert(OrderEvent),
-    OrderTombstone: insert(OrderTombstone),
+    LiveSession: _build_insert(LiveSession, is_upsert=True),
+    Customer: _build_insert(Customer, is_upsert=True),
+    Order: _build_insert(Order, is_upsert=True),
+    OrderEvent: _build_insert(OrderEvent, is_upsert=False),
+    OrderTombstone: _build_insert(OrderTombstone, is_upsert=False),
 }
 DELETE_ORDERS = delete(Order).where(
     Order.seller_id == bindparam("seller_id"), Order.id.in_(bindparam("order_ids"))
@@ -89,7 +99,8 @@ class ChangeWriter:
     def write_changes(self, connection: Connection) -> None:
         for model, statement in WRITE_STATEMENTS.items():
             if rows := self._rows_by_model[model]:
-                connection.execute(statement, rows)
+                get_values = itemgetter(*model.__table__.columns.keys())
+                connection.execute(statement, {"rows": list(map(get_values, rows))})
         for seller_id, order_ids in self._deleted_ids_by_seller.items():
             connection.execute(DELETE_ORDERS, {"seller_id": seller_id, "order_ids": order_ids})
         if self._settings_rows:

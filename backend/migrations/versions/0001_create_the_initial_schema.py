@@ -258,9 +258,6 @@ def upgrade() -> None:
             name=op.f("fk_order_events_orders"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["seller_id"], ["sellers.id"], name=op.f("fk_order_events_sellers")
-        ),
         sa.PrimaryKeyConstraint("seller_id", "id", name=op.f("pk_order_events")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",

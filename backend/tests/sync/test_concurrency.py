@@ -4,6 +4,8 @@ from sqlalchemy import select
 
 from dibsbook.account.models import Seller
 from dibsbook.account.tasks import erase_seller
+from dibsbook.sync.reads import load_page
+from tests.support.client import get_error
 from tests.support.database import find_tables_containing
 from tests.support.processes import map_in_parallel
 from tests.support.records import build_order, build_timestamp, generate_orders
@@ -64,3 +66,13 @@ def test_pushes_during_a_deletion_leave_no_rows(engine, device, second_device):
 
     assert {writer.result() for writer in writers} == {401}
     assert find_tables_containing(engine, device.seller_id) == {"deleted_sellers"}
+
+
+def test_erasure_during_a_pull_is_an_invalid_token(engine, device, second_device, monkeypatch):
+    def load_page_after_erasure(*arguments):
+        device.send_request("DELETE", "/account")
+        erase_seller(engine, device.seller_id)
+        return load_page(*arguments)
+
+    monkeypatch.setattr("dibsbook.sync.service.load_page", load_page_after_erasure)
+    assert get_error(second_device.post_sync()) == (401, "invalid_token")

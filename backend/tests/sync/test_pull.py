@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from dibsbook.sync.reads import load_page
 from tests.support.client import get_error
 from tests.support.records import (
     build_order,
@@ -105,3 +106,17 @@ def test_cursor_of_another_epoch_is_invalid(start_api, device, cursor):
 def test_push_with_a_cursor_ahead_of_the_seller_stores_nothing(device):
     assert get_error(device.post_sync("1.999", orders=[build_order()])) == CURSOR_INVALID
     assert device.pull_all_records()["orders"] == []
+
+
+def test_page_reads_no_rows_outside_its_sequences(engine, device, cursor):
+    for _ in range(4):
+        cursor = device.sync_records(cursor, orders=generate_orders(1000))["cursor"]
+
+    def count_read_rows(connection):
+        status = connection.exec_driver_sql("SHOW SESSION STATUS LIKE 'Handler_read_next'").one()
+        return int(status.Value)
+
+    with engine.begin() as connection:
+        previous_count = count_read_rows(connection)
+        load_page(connection, device.seller_id, range(1000, 3000), settings_sequence=1)
+        assert count_read_rows(connection) - previous_count == 2000
