@@ -27,5 +27,7 @@ export function usePagedQuery<Row>(
   const [limit, setLimit] = useState(pageSize)
   const rows = useDatabaseQuery(getQuery(limit))
   const hasMore = rows?.length === limit
-  return { rows, hasMore, loadMore: () => setLimit(hasMore ? limit * 2 : limit) }
+  // The rows of a hidden list can measure 0 high, which makes it report that its end was reached.
+  const canLoadMore = useIsScreenVisible() && hasMore
+  return { rows, hasMore, loadMore: () => setLimit(canLoadMore ? limit * 2 : limit) }
 }
