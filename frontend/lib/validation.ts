@@ -56,7 +56,7 @@ export function parseOptionalText(
   return cleanText(input) === "" ? { ok: true, value: null } : parseRequiredText(input, maxLength)
 }
 
-export function getError<Code>(result: Result<unknown, Code>): Code | undefined {
+function getError<Code>(result: Result<unknown, Code>): Code | undefined {
   return result.ok ? undefined : result.error
 }
 

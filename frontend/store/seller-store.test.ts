@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm"
 import { customers, orderEvents, orders, outbox, sessionTotals, undoHolds } from "@/db/schema"
 import { saveSyncState } from "@/db/singletons"
 import { getTimestampAt, MINUTE_MS } from "@/test/factories"
+import { observeQueries } from "@/test/observe-queries"
 import { openTestSeller, setUpSellerTests, type TestSeller } from "@/test/test-seller"
 
 setUpSellerTests()
@@ -103,9 +104,9 @@ describe("the refresh after an action", () => {
   })
 
   it("has finished when a session action resolves", async () => {
-    const observer = new QueryObserver(seller.queryClient, seller.queries.findActiveSession())
-    observer.subscribe(() => {})
+    const query = seller.queries.findActiveSession()
+    await observeQueries(seller, [query])
     await seller.actions.endSession(seller.session.id)
-    expect(observer.getCurrentResult().data).toBeNull()
+    expect(seller.queryClient.getQueryData(query.queryKey)).toBeNull()
   })
 })

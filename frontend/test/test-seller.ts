@@ -16,7 +16,7 @@ import { createIdleSyncLoop } from "./idle-sync-loop"
 export type TestSeller = Awaited<ReturnType<typeof openTestSeller>>
 
 export const SELLER_ID = "test"
-export const DATABASE_FILE_NAME = `seller-${SELLER_ID}.db`
+const DATABASE_FILE_NAME = `seller-${SELLER_ID}.db`
 
 const closeCallbacks = new Set<() => Promise<void>>()
 
