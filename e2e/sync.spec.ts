@@ -59,7 +59,7 @@ test("a record that the server refuses shows its reason, and Retry sends it", as
   )
   await phone.addClaim(JACKET_CLAIM)
   await phone.tapButton("Review")
-  await expect(phone.getText("A price or number is outside the allowed range.")).toBeVisible()
+  await expect(phone.getText("Price: The value is outside the allowed range.")).toBeVisible()
 
   await phone.page.unrouteAll({ behavior: "wait" })
   await phone.tapButton("Retry")

@@ -1,6 +1,6 @@
 export type StreamClaim = { customerName: string; priceMajor: number }
 
-export const CUSTOMER_NAMES = `
+const CUSTOMER_NAMES = `
   Ana Bea Carla Dora Elena Fabi Gina Hilda Ines Julia Karen Lola Marta Nora Olga
   Paula Quinn Rosa Sara Tania Ursula Vera Wendy Ximena Yara Zoe Abril Bruna Celia Diana
   Emma Flor Greta Helen Irma Joana Kiara Luz Mirna Nadia Pilar Rita Sofia Teresa Vilma

@@ -154,8 +154,8 @@ export const outbox = sqliteTable(
 )
 
 /** Orders that are not sent, nor their events, while an Undo is offered for them. */
-export const undoHolds = sqliteTable(
-  "undo_holds",
+export const syncDeferrals = sqliteTable(
+  "sync_deferrals",
   { orderId: text().notNull(), undoId: text().notNull() },
   (table) => [primaryKey({ columns: [table.orderId, table.undoId] })],
 )

@@ -1,7 +1,7 @@
 import { getMinorUnitDigits } from "./money"
 import { getCurrencyData, getRegionData } from "./region-data"
 
-type Amount = { sign: string; integerDigits: string; fractionDigits: string }
+type AmountDigits = { sign: string; integerDigits: string; fractionDigits: string }
 
 const NO_BREAK_SPACE = "\u00a0"
 const GROUP_BOUNDARY = /\B(?=(?:\d{3})+$)/g
@@ -44,7 +44,7 @@ export function formatPriceInput(
 }
 
 /** `fractionDigits` is empty for a whole amount. */
-function splitAmount(amountMinor: number, currency: string): Amount {
+function splitAmount(amountMinor: number, currency: string): AmountDigits {
   const minorUnitDigits = getMinorUnitDigits(currency)
   const digits = String(Math.abs(amountMinor)).padStart(minorUnitDigits + 1, "0")
   const integerLength = digits.length - minorUnitDigits
@@ -58,7 +58,7 @@ function splitAmount(amountMinor: number, currency: string): Amount {
   }
 }
 
-function formatAmount(amount: Amount, currency: string, region: string | null): string {
+function formatAmount(amount: AmountDigits, currency: string, region: string | null): string {
   const { sign, integerDigits, fractionDigits } = amount
   // Where prices have three decimals, a grouped "1,500" would read as one and a half.
   const isGroupingAmbiguous = fractionDigits === "" && getCurrencyData(currency).displayDigits === 3

@@ -11,7 +11,10 @@ export function SellerEffects(): null {
   const navigation = useStackNavigation()
   const { alertAccess, device } = useServices()
   const { queries } = useSeller()
-  const { data: isLive = false } = useQuery({ ...queries.findActiveSession(), select: Boolean })
+  const { data: isLive = false } = useQuery({
+    ...queries.findActiveSessionSummary(),
+    select: Boolean,
+  })
 
   useEffect(() => {
     if (!isLive) return

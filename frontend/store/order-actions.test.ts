@@ -181,9 +181,11 @@ it.each([1500, 2000])("pays and undoes a batch of %d orders", async (orderCount)
   await seller.database.write((tx) => saveOrders(tx, batch))
 
   await seller.actions.confirmPayment(getIds(batch))
-  expect(await seller.queries.getSession(sessionId).queryFn()).toMatchObject({
+  expect(await seller.queries.getSessionSummary(sessionId).queryFn()).toMatchObject({
     paidMinor: orderCount * 100,
   })
   await seller.undoAction()
-  expect(await seller.queries.getSession(sessionId).queryFn()).toMatchObject({ paidMinor: 0 })
+  expect(await seller.queries.getSessionSummary(sessionId).queryFn()).toMatchObject({
+    paidMinor: 0,
+  })
 })

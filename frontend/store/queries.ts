@@ -26,7 +26,7 @@ import {
   listSessionSummaries,
   listStatusTotals,
 } from "@/db/queries/sessions"
-import { findContestedOrder, getItemSuggestions } from "@/db/queries/suggestions"
+import { findMatchingHolder, getItemSuggestions } from "@/db/queries/suggestions"
 import { getPreferences, getQrImage, getSettings } from "@/db/singletons"
 
 import { reuseUnchangedRows } from "./structural-sharing"
@@ -79,9 +79,9 @@ export function createQueries(database: Database, getNow: () => number) {
     listFailedRecords: defineQuery("failedRecords", listFailedRecords),
     getRecordCounts: defineQuery("recordCounts", getRecordCounts),
 
-    findActiveSession: defineTimedQuery("activeSession", findActiveSessionSummary),
-    getSession: defineTimedQuery("session", getSessionSummary),
-    listSessions: defineTimedQuery("sessions", listSessionSummaries),
+    findActiveSessionSummary: defineTimedQuery("activeSession", findActiveSessionSummary),
+    getSessionSummary: defineTimedQuery("session", getSessionSummary),
+    listSessionSummaries: defineTimedQuery("sessions", listSessionSummaries),
     countSessionCustomers: defineQuery("sessionCustomerCount", countSessionCustomers),
     listEarlierUnpaidSessions: defineQuery("earlierUnpaidSessions", listEarlierUnpaidSessions),
     listStatusTotals: defineQuery("statusTotals", listStatusTotals),
@@ -95,7 +95,7 @@ export function createQueries(database: Database, getNow: () => number) {
     findOrderOverview: defineQuery("orderOverview", findOrderOverview),
     findMessageSubject: defineQuery("messageSubject", findMessageSubject),
     getItemSuggestions: defineQuery("itemSuggestions", getItemSuggestions),
-    findContestedOrder: defineQuery("contestedOrder", findContestedOrder),
+    findMatchingHolder: defineQuery("matchingHolder", findMatchingHolder),
 
     searchCustomers: defineQuery("customerSearch", searchCustomers),
     getCustomerTotals: defineQuery("customerTotals", getCustomerTotals),

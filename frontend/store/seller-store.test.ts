@@ -1,7 +1,7 @@
 import { QueryObserver } from "@tanstack/react-query"
 import { sql } from "drizzle-orm"
 
-import { customers, orderEvents, orders, outbox, sessionTotals, undoHolds } from "@/db/schema"
+import { customers, orderEvents, orders, outbox, sessionTotals, syncDeferrals } from "@/db/schema"
 import { saveSyncState } from "@/db/singletons"
 import { getTimestampAt, MINUTE_MS } from "@/test/factories"
 import { observeQueries } from "@/test/observe-queries"
@@ -16,7 +16,7 @@ beforeEach(async () => {
 describe("a failed action", () => {
   const listAllRows = () =>
     Promise.all(
-      [customers, orders, orderEvents, outbox, sessionTotals, undoHolds].map(seller.listRows),
+      [customers, orders, orderEvents, outbox, sessionTotals, syncDeferrals].map(seller.listRows),
     )
 
   function rejectInserts(tableName: string) {
@@ -34,7 +34,7 @@ describe("a failed action", () => {
   it("leaves no change, event or Undo of a payment", async () => {
     const { id } = await seller.addOrder()
     const expected = await listAllRows()
-    await rejectInserts("undo_holds")
+    await rejectInserts("sync_deferrals")
     await expect(seller.actions.confirmPayment([id])).rejects.toThrow()
     expect(await listAllRows()).toEqual(expected)
     expect(seller.undo.getState().entries).toEqual([])
@@ -104,7 +104,7 @@ describe("the refresh after an action", () => {
   })
 
   it("has finished when a session action resolves", async () => {
-    const query = seller.queries.findActiveSession()
+    const query = seller.queries.findActiveSessionSummary()
     await observeQueries(seller, [query])
     await seller.actions.endSession(seller.session.id)
     expect(seller.queryClient.getQueryData(query.queryKey)).toBeNull()

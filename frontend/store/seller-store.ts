@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 
 import type { Database } from "@/db/database"
 import { getPreferences, savePreferences } from "@/db/singletons"
-import { releaseAllHolds } from "@/db/undo-holds"
+import { deleteAllDeferrals } from "@/db/sync-deferrals"
 import { EMPTY_ORDER_DRAFT, type OrderDraft } from "@/lib/validation"
 import type { Services } from "@/services/services"
 import type { SyncListeners, SyncLoop } from "@/sync/sync-loop"
@@ -56,7 +56,7 @@ export async function openSellerStore({
   createSync,
 }: SellerStoreOptions): Promise<SellerStore> {
   // No Undo outlives the process that offered it.
-  await database.write(releaseAllHolds)
+  await database.write(deleteAllDeferrals)
   const { orderDraft } = await database.read(getPreferences)
 
   const queryClient = createQueryClient()
@@ -149,7 +149,7 @@ export async function openSellerStore({
       await sync.stop()
       await stopUpdates()
       // Queued behind any running action, whose timers are therefore set by now.
-      await database.write(releaseAllHolds)
+      await database.write(deleteAllDeferrals)
       undo.getState().discardEntries()
       deadlineWatcher.stopTimer()
     },

@@ -22,7 +22,7 @@ describe("sessions", () => {
     await seller.addOrder()
     await seller.advanceMinutes(1)
     await seller.actions.startSession("Next", "BOB")
-    expect(await seller.queries.listSessions(10).queryFn()).toMatchObject([
+    expect(await seller.queries.listSessionSummaries(10).queryFn()).toMatchObject([
       { currency: "BOB", endedAt: null },
       { currency: "USD", endedAt: getTimestampAt(1) },
     ])
@@ -30,18 +30,20 @@ describe("sessions", () => {
 
   it("are not listed when replaced while empty", async () => {
     await seller.actions.startSession("Next", "BOB")
-    expect(await seller.queries.listSessions(10).queryFn()).toMatchObject([{ title: "Next" }])
+    expect(await seller.queries.listSessionSummaries(10).queryFn()).toMatchObject([
+      { title: "Next" },
+    ])
   })
 
   it("make the most recently started open session the active one", async () => {
     const later = { ...seller.session, id: "later", startedAt: getTimestampAt(1) }
     await seller.database.write((tx) => saveSessions(tx, [later]))
-    expect(await seller.queries.findActiveSession().queryFn()).toMatchObject({ id: "later" })
+    expect(await seller.queries.findActiveSessionSummary().queryFn()).toMatchObject({ id: "later" })
   })
 
   it("can be renamed", async () => {
     await seller.actions.renameSession(seller.session.id, "Denim night")
-    expect(await seller.queries.findActiveSession().queryFn()).toMatchObject({
+    expect(await seller.queries.findActiveSessionSummary().queryFn()).toMatchObject({
       title: "Denim night",
     })
   })
@@ -98,7 +100,7 @@ describe("totals", () => {
     await seller.addOrder({ priceMinor: 1 })
     await seller.actions.confirmPayment([(await seller.addOrder({ priceMinor: 20 })).id])
     await seller.actions.cancelOrders([(await seller.addOrder({ priceMinor: 300 })).id], null)
-    expect(await seller.queries.findActiveSession().queryFn()).toMatchObject({
+    expect(await seller.queries.findActiveSessionSummary().queryFn()).toMatchObject({
       paidMinor: 20,
       pendingMinor: 1501,
       orderCounts: { all: 6, yellow: 1, red: 1, paid: 1, cancelled: 1, waitlisted: 2 },

@@ -73,7 +73,7 @@ export function isSupersededBy(entry: UndoEntry, changes: OrderChange[]): boolea
   )
 }
 
-/** The orders stay queued, so the next response brings any remote change skipped during the hold. */
+/** The orders stay queued, so the next response brings any remote change that was skipped. */
 export async function revertChanges(tx: Transaction, changes: OrderChange[]): Promise<void> {
   const currentById = await getCurrentOrdersById(tx, changes)
 

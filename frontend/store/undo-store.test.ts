@@ -1,6 +1,6 @@
 import fc from "fast-check"
 
-import { deletedOrders, outbox, undoHolds } from "@/db/schema"
+import { deletedOrders, outbox, syncDeferrals } from "@/db/schema"
 import { getTimestampAt } from "@/test/factories"
 import { actionSequences, applyRandomAction } from "@/test/random-actions"
 import { openTestSeller, setUpSellerTests, type TestSeller } from "@/test/test-seller"
@@ -44,12 +44,12 @@ describe("Undo", () => {
     expect(await listStatuses(order)).toEqual(["paid"])
   })
 
-  it("holds the order back from sync for exactly 10 s", async () => {
+  it("defers the sync of the order for exactly 10 s", async () => {
     const { id } = await addPaidOrder()
     await seller.advanceTime(9_999)
-    expect(await seller.listRows(undoHolds)).toMatchObject([{ orderId: id }])
+    expect(await seller.listRows(syncDeferrals)).toMatchObject([{ orderId: id }])
     await seller.advanceTime(1)
-    expect(await seller.listRows(undoHolds)).toEqual([])
+    expect(await seller.listRows(syncDeferrals)).toEqual([])
   })
 
   it("ends and requests a sync when the app is backgrounded", async () => {
@@ -57,7 +57,7 @@ describe("Undo", () => {
     const requestSync = jest.spyOn(seller.sync, "requestSync")
     await seller.setForeground(false)
     expect(seller.undo.getState().entries).toEqual([])
-    expect(await seller.listRows(undoHolds)).toEqual([])
+    expect(await seller.listRows(syncDeferrals)).toEqual([])
     expect(requestSync).toHaveBeenCalled()
   })
 

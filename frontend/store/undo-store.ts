@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 
 import type { StoredOrder } from "@/db/queries/orders"
-import { holdOrders, releaseHolds } from "@/db/undo-holds"
+import { deferOrderSync, deleteDeferrals } from "@/db/sync-deferrals"
 import { isHolder } from "@/lib/order-rules"
 import type { Services } from "@/services/services"
 
@@ -22,7 +22,7 @@ export type UndoResult =
 
 export type UndoState = {
   entries: UndoEntry[]
-  /** Call inside the action's transaction, so that no sync can send the orders before they are held. */
+  /** Call inside the action's transaction, so that no sync can send the orders before they are deferred. */
   offerUndo(writer: RecordWriter, action: UndoableAction, changes: OrderChange[]): Promise<void>
   /** Adds a promotion to the Undo of the action that released its item, if that is still offered. */
   attachPromotion(writer: RecordWriter, order: StoredOrder, changes: OrderChange[]): Promise<void>
@@ -53,7 +53,7 @@ export function createUndoStore(runAction: RunAction, services: Services): Store
       removed: UndoEntry[],
       added: UndoEntry[] = [],
     ): Promise<void> {
-      await releaseHolds(
+      await deleteDeferrals(
         writer.tx,
         removed.map((entry) => entry.id),
       )
@@ -67,7 +67,7 @@ export function createUndoStore(runAction: RunAction, services: Services): Store
       fields: Omit<UndoEntry, "id" | "expiresAt">,
     ): Promise<void> {
       const entry = { ...fields, id: services.createId(), expiresAt: writer.now + UNDO_TIMEOUT_MS }
-      await holdOrders(
+      await deferOrderSync(
         writer.tx,
         entry.id,
         entry.changes.map(({ before }) => before.id),

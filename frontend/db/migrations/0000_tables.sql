@@ -114,14 +114,14 @@ CREATE TABLE `settings` (
 	`field_updated_at` text DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `sync_deferrals` (
+	`order_id` text NOT NULL,
+	`undo_id` text NOT NULL,
+	PRIMARY KEY(`order_id`, `undo_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`cursor` text,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
 	`has_completed_first_sync` integer DEFAULT false NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE `undo_holds` (
-	`order_id` text NOT NULL,
-	`undo_id` text NOT NULL,
-	PRIMARY KEY(`order_id`, `undo_id`)
 );

@@ -92,8 +92,8 @@ export function listCustomerSummaries(
 }
 
 export async function countCustomers(tx: Transaction): Promise<number> {
-  const isMergedAway = and(gt(customers.mergedIntoId, ""), ne(customers.canonicalId, customers.id))
-  return (await tx.$count(customers)) - (await tx.$count(customers, isMergedAway))
+  const isMerged = and(gt(customers.mergedIntoId, ""), ne(customers.canonicalId, customers.id))
+  return (await tx.$count(customers)) - (await tx.$count(customers, isMerged))
 }
 
 /** Returns the customer's pending and waitlisted orders, by claim time. */

@@ -24,7 +24,7 @@ describe("getItemSuggestions", () => {
   })
 })
 
-describe("findContestedOrder", () => {
+describe("findMatchingHolder", () => {
   it.each([
     ["Red jacket", "red JACKET"],
     ["Silk scarf", ""],
@@ -32,7 +32,7 @@ describe("findContestedOrder", () => {
     await seller.addOrder({ itemDescription: "Red jacket", itemCode: "A1" })
     await seller.addOrder({ itemDescription: "Silk scarf", itemCode: "A2" })
     expect(
-      await seller.queries.findContestedOrder(seller.session.id, description).queryFn(),
+      await seller.queries.findMatchingHolder(seller.session.id, description).queryFn(),
     ).toMatchObject({ itemDescription })
   })
 })

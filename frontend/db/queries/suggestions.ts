@@ -62,7 +62,7 @@ async function findLatestHolder(tx: Transaction, condition: SQL): Promise<Stored
 }
 
 /** Returns the order that a second customer most likely means: one with `description`, or the latest. */
-export async function findContestedOrder(
+export async function findMatchingHolder(
   tx: Transaction,
   sessionId: string,
   description: string,

@@ -44,7 +44,7 @@ it("sends other orders while Undo is offered for one", async () => {
   expect(records.orders.size).toBe(2)
 })
 
-it("sends a held order when its Undo expires", async () => {
+it("sends a deferred order when its Undo expires", async () => {
   const { phone, records } = await signInPhone()
   const order = await phone.createOrder()
   await phone.store.actions.confirmPayment([order.id])
@@ -52,7 +52,7 @@ it("sends a held order when its Undo expires", async () => {
   expect(records.orders.get(order.id)?.status).toBe("paid")
 })
 
-it("sends a held order when the app leaves the foreground", async () => {
+it("sends a deferred order when the app leaves the foreground", async () => {
   const { phone, records } = await signInPhone()
   const order = await phone.createOrder()
   await phone.store.actions.confirmPayment([order.id])

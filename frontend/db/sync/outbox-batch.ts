@@ -11,7 +11,7 @@ import {
   orders,
   outbox,
   sessions,
-  undoHolds,
+  syncDeferrals,
   type OutboxRecordType,
 } from "@/db/schema"
 import { getSettings } from "@/db/singletons"
@@ -29,15 +29,15 @@ export const MAX_BATCH_SIZE = 500
 const RECORD_TYPES: Schemas["RecordType"][] = ["settings", "session", "customer", "order", "event"]
 
 function isSendable(tx: Transaction): SQL | undefined {
-  const heldOrderIds = tx.select({ orderId: undoHolds.orderId }).from(undoHolds)
+  const deferredOrderIds = tx.select({ orderId: syncDeferrals.orderId }).from(syncDeferrals)
   return and(
     // The unary plus makes SQLite search by record type instead of by the failure index.
     sql`+${outbox.failureReason} is null`,
-    notInArray(sql`coalesce(${orderEvents.orderId}, ${outbox.recordId})`, heldOrderIds),
+    notInArray(sql`coalesce(${orderEvents.orderId}, ${outbox.recordId})`, deferredOrderIds),
   )
 }
 
-/** Leaves out failed records, and orders held for Undo together with their events. */
+/** Leaves out failed records, and orders deferred for Undo together with their events. */
 export function listSendableRows(
   tx: Transaction,
   recordType: OutboxRecordType,

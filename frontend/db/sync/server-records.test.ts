@@ -21,7 +21,7 @@ it("keeps and sends a setting that was changed during a request", async () => {
   expect(records.settings.currency).toBe("BRL")
 })
 
-describe("a remote edit of an order that is held for Undo", () => {
+describe("a remote edit of an order that is deferred for Undo", () => {
   async function editHeldOrder() {
     const { phone, otherPhone } = await signInTwoPhones()
     const order = await phone.createOrder({ priceMinor: 100 })

@@ -30,7 +30,7 @@ export const sync = {
   reasons: {
     required: "A required field is empty.",
     too_long: "A text is too long.",
-    out_of_range: "A price or number is outside the allowed range.",
+    out_of_range: "The value is outside the allowed range.",
     invalid_value: "A value isn’t valid.",
     missing_parent: "Its session or customer hasn’t synced yet.",
     invalid_image: "The image couldn’t be read. Pick it again.",

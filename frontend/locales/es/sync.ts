@@ -34,7 +34,7 @@ export const sync: Translations["sync"] = {
   reasons: {
     required: "Falta un dato obligatorio.",
     too_long: "Un texto es demasiado largo.",
-    out_of_range: "Un precio o número está fuera del rango permitido.",
+    out_of_range: "El valor está fuera del rango permitido.",
     invalid_value: "Un dato no es válido.",
     missing_parent: "Su sesión o su cliente aún no se sincroniza.",
     invalid_image: "No se pudo leer la imagen. Elígela de nuevo.",

@@ -33,7 +33,7 @@ export const sync: Translations["sync"] = {
   reasons: {
     required: "Um campo obrigatório está vazio.",
     too_long: "Um texto é longo demais.",
-    out_of_range: "Um preço ou número está fora do limite permitido.",
+    out_of_range: "O valor está fora do limite permitido.",
     invalid_value: "Um valor não é válido.",
     missing_parent: "A sessão ou o cliente ainda não sincronizou.",
     invalid_image: "Não foi possível ler a imagem. Escolha de novo.",

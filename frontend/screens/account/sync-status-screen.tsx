@@ -6,11 +6,29 @@ import { RowGroup } from "@/components/card"
 import { ListRow } from "@/components/list-row"
 import { Prompt } from "@/components/prompt"
 import { ScrollContent, StackScreen } from "@/components/stack-screen"
+import type { FailedRecord } from "@/db/queries/account"
+import type { Translate } from "@/locales"
 import { useSeller } from "@/providers/seller-provider"
 import { useAsyncAction } from "@/providers/use-async-action"
 import { useDatabaseQuery } from "@/providers/use-database-query"
 
 import { useSyncSummary } from "./use-sync-summary"
+
+function getFailureText({ failureField, failureReason }: FailedRecord, t: Translate): string {
+  const editableFieldLabels: Record<string, string> = {
+    itemCode: t("quickAdd.fields.itemCode"),
+    itemDescription: t("quickAdd.fields.itemDescription"),
+    priceMinor: t("quickAdd.fields.price"),
+    customerName: t("quickAdd.fields.customerName"),
+    cancelReason: t("order.reason"),
+  }
+  return [
+    failureField && editableFieldLabels[failureField],
+    failureReason && t(`sync.reasons.${failureReason}`),
+  ]
+    .filter(Boolean)
+    .join(": ")
+}
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation()
@@ -39,11 +57,13 @@ export function SyncStatusScreen(): ReactElement {
         <Prompt icon={icon} tone={tone} title={text} text={t(`sync.explanations.${state}`)} />
         {failedRecords.length > 0 && (
           <RowGroup>
-            {failedRecords.map(({ recordType, recordId, label, failureReason }) => (
+            {failedRecords.map((record) => (
               <ListRow
-                key={`${recordType}/${recordId}`}
-                label={[t(`sync.recordTypes.${recordType}`), label].filter(Boolean).join(": ")}
-                detail={failureReason ? t(`sync.reasons.${failureReason}`) : undefined}
+                key={`${record.recordType}/${record.recordId}`}
+                label={[t(`sync.recordTypes.${record.recordType}`), record.label]
+                  .filter(Boolean)
+                  .join(": ")}
+                detail={getFailureText(record, t)}
               />
             ))}
           </RowGroup>

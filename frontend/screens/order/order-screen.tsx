@@ -79,7 +79,7 @@ export function OrderScreen({ route }: ScreenProps<"Order">): ReactElement {
   const navigation = useStackNavigation()
   const { queries } = useSeller()
   const overview = useDatabaseQuery(queries.findOrderOverview(orderId))
-  const activeSession = useDatabaseQuery(queries.findActiveSession())
+  const activeSession = useDatabaseQuery(queries.findActiveSessionSummary())
   const { extendAction, cancelAction } = useOrderSheetActions([orderId])
 
   if (overview === undefined) return <LoadingScreen />

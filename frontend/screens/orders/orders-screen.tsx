@@ -24,7 +24,7 @@ export function OrdersScreen(): ReactElement {
   const { formatTime } = useFormatters()
   const { queries, sync } = useSeller()
   const isDownloading = useStore(sync.status, (status) => status.isFirstSync && !status.isOffline)
-  const session = useDatabaseQuery(queries.findActiveSession())
+  const session = useDatabaseQuery(queries.findActiveSessionSummary())
   const startSession = useStartSession()
 
   if (!session) {

@@ -54,7 +54,7 @@ export function QuickAddForm({ session, sourceOrder }: QuickAddFormProps): React
   const [savedOrder, setSavedOrder] = useState<Order | null>(null)
 
   const suggestions = useDatabaseQuery(queries.getItemSuggestions(session.id))
-  const heldOrder = useDatabaseQuery(queries.findContestedOrder(session.id, draft.itemDescription))
+  const heldOrder = useDatabaseQuery(queries.findMatchingHolder(session.id, draft.itemDescription))
 
   // A duplicate warning interrupts "Save & close", and its buttons then finish that.
   const closesAfterSaveRef = useRef(false)

@@ -12,7 +12,7 @@ export function QuickAddSheet({ route }: ScreenProps<"QuickAdd">): ReactElement 
   const { sourceOrderId } = route.params
   const { t } = useTranslation()
   const { queries } = useSeller()
-  const session = useDatabaseQuery(queries.findActiveSession())
+  const session = useDatabaseQuery(queries.findActiveSessionSummary())
   const sourceOrders = useDatabaseQuery(queries.listOrders(sourceOrderId ? [sourceOrderId] : []))
 
   if (session === undefined || sourceOrders === undefined) return null

@@ -19,7 +19,7 @@ export function EndSessionSheet({ route }: ScreenProps<"EndSession">): ReactElem
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const { actions, queries } = useSeller()
-  const session = useDatabaseQuery(queries.getSession(sessionId))
+  const session = useDatabaseQuery(queries.getSessionSummary(sessionId))
   const pendingOrderIds = useDatabaseQuery(queries.listPendingOrderIds(sessionId))
 
   const endSession = useAsyncAction(async () => {

@@ -16,7 +16,7 @@ export function SessionScreen({ route }: ScreenProps<"Session">): ReactElement {
   const { sessionId } = route.params
   const { t } = useTranslation()
   const navigation = useStackNavigation()
-  const session = useDatabaseQuery(useSeller().queries.getSession(sessionId))
+  const session = useDatabaseQuery(useSeller().queries.getSessionSummary(sessionId))
   if (!session) return <LoadingScreen />
 
   return (

@@ -21,7 +21,7 @@ export function SessionsScreen(): ReactElement {
   const { t } = useTranslation()
   const { queries } = useSeller()
   const { formatAmounts, formatMonth } = useFormatters()
-  const page = usePagedQuery(queries.listSessions)
+  const page = usePagedQuery(queries.listSessionSummaries)
   const monthStart = startOfMonth(useToday()).toISOString()
   const monthTotals = useDatabaseQuery(queries.listStatusTotals("paid", monthStart)) ?? []
 

@@ -17,7 +17,7 @@ export function AlertSettings(): ReactElement {
   const { alertAccess } = useServices()
   const { actions, alerts, queries, settings, preferences } = useSeller()
   const permission = useStore(alerts, (state) => state.permission)
-  const session = useDatabaseQuery(queries.findActiveSession())
+  const session = useDatabaseQuery(queries.findActiveSessionSummary())
   const enableAlerts = useEnableAlerts()
   const updateSettings = useAsyncAction(actions.updateSettings)
   const updatePreferences = useAsyncAction(actions.updatePreferences)

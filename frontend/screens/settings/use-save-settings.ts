@@ -8,7 +8,7 @@ import type { SettingsChanges } from "@/store/settings-actions"
 export function useSaveSettings(): AsyncAction<[changes: SettingsChanges]> {
   const navigation = useStackNavigation()
   const { actions, queries } = useSeller()
-  const sessionCurrency = useDatabaseQuery(queries.findActiveSession())?.currency
+  const sessionCurrency = useDatabaseQuery(queries.findActiveSessionSummary())?.currency
 
   return useAsyncAction(async (changes: SettingsChanges) => {
     await actions.updateSettings(changes)

@@ -5,7 +5,7 @@ import type { TestPhone } from "@/test/server/test-phone"
 /** Something that a phone stores: an event, a tombstone or a version of a merge group. */
 type Fact = { orderId: string | null; precedence: string }
 
-type Snapshot = { facts: Map<string, Fact>; heldIds: Set<unknown>; deletedIds: Set<unknown> }
+type Snapshot = { facts: Map<string, Fact>; deferredIds: Set<unknown>; deletedIds: Set<unknown> }
 
 const FACTS_SQL = `
   select 'settings', null, field_updated_at, null from settings
@@ -33,7 +33,7 @@ async function readSnapshot(phone: TestPhone): Promise<Snapshot> {
   }
   return {
     facts,
-    heldIds: new Set(await phone.selectValues("select order_id from undo_holds")),
+    deferredIds: new Set(await phone.selectValues("select order_id from sync_deferrals")),
     deletedIds: new Set(await phone.selectValues("select id from deleted_orders")),
   }
 }
@@ -85,7 +85,7 @@ export class InvariantChecker {
     if (revivedId) throw new Error(`Deleted order ${revivedId} returned`)
 
     for (const [name, fact] of snapshot.facts) {
-      if (snapshot.heldIds.has(fact.orderId)) continue
+      if (snapshot.deferredIds.has(fact.orderId)) continue
       phoneFacts.set(name, fact)
       if (fact.precedence >= (this.allFacts.get(name)?.precedence ?? ""))
         this.allFacts.set(name, fact)
