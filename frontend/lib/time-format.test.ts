@@ -5,16 +5,16 @@ import { createDateFormatters, formatCountdown } from "./time-format"
 
 describe("formatCountdown", () => {
   it.each([
-    [4320, ["1 h 12 min left", "Queda 1 h 12 min", "Falta 1 h 12 min"]],
-    [3600, ["1 h left", "Queda 1 h", "Falta 1 h"]],
-    [3599, ["59:59 left", "Queda 59:59", "Falta 59:59"]],
-    [760, ["12:40 left", "Queda 12:40", "Falta 12:40"]],
-    [1, ["0:01 left", "Queda 0:01", "Falta 0:01"]],
+    [4320, ["1 h 12 min left", "Quedan 1 h 12 min", "Faltam 1 h 12 min"]],
+    [3600, ["1 h left", "Quedan 1 h", "Faltam 1 h"]],
+    [3599, ["59:59 left", "Quedan 59:59", "Faltam 59:59"]],
+    [760, ["12:40 left", "Quedan 12:40", "Faltam 12:40"]],
+    [1, ["0:01 left", "Quedan 0:01", "Faltam 0:01"]],
     [0, ["Late", "Atrasado", "Atrasado"]],
     [-59, ["Late", "Atrasado", "Atrasado"]],
-    [-60, ["Late 1 min", "Atraso 1 min", "Atraso 1 min"]],
-    [-90_000, ["Late 1 day", "Atraso 1 día", "Atraso 1 dia"]],
-    [-172_800, ["Late 2 days", "Atraso 2 días", "Atraso 2 dias"]],
+    [-60, ["Late 1 min", "1 min tarde", "1 min de atraso"]],
+    [-90_000, ["Late 1 day", "1 día tarde", "1 dia de atraso"]],
+    [-172_800, ["Late 2 days", "2 días tarde", "2 dias de atraso"]],
   ])("formats %d remaining seconds as %j", (seconds, expected) => {
     const now = START_TIME - seconds * 1000
     expect(
