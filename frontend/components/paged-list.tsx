@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list"
 import { createContext, use, useState, type ReactElement } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
-import Animated, { LinearTransition } from "react-native-reanimated"
+import Animated from "react-native-reanimated"
 
 import type { PagedRows } from "@/providers/use-database-query"
 import { SPACING } from "@/theme/metrics"
@@ -20,12 +20,15 @@ export type PagedListProps<Row> = {
   layoutVersion?: number
 }
 
+const MOVE_DURATION_MS = 250
+
 const IsResortingContext = createContext(false)
 
 /** Animates only while the list re-sorts, because scrolling also moves the cells that it reuses. */
-function MovingCell(props: ViewProps): ReactElement {
+function MovingCell({ style, ...props }: ViewProps): ReactElement {
+  const transitionDuration = use(IsResortingContext) ? MOVE_DURATION_MS : 0
   return (
-    <Animated.View {...props} layout={use(IsResortingContext) ? LinearTransition : undefined} />
+    <Animated.View {...props} style={[style, { transitionProperty: "top", transitionDuration }]} />
   )
 }
 
