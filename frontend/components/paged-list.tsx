@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list"
 import { createContext, use, useState, type ReactElement } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
-import Animated from "react-native-reanimated"
+import Animated, { useReducedMotion } from "react-native-reanimated"
 
 import type { PagedRows } from "@/providers/use-database-query"
 import { SPACING } from "@/theme/metrics"
@@ -26,7 +26,8 @@ const IsResortingContext = createContext(false)
 
 /** Animates only while the list re-sorts, because scrolling also moves the cells that it reuses. */
 function MovingCell({ style, ...props }: ViewProps): ReactElement {
-  const transitionDuration = use(IsResortingContext) ? MOVE_DURATION_MS : 0
+  const prefersReducedMotion = useReducedMotion()
+  const transitionDuration = use(IsResortingContext) && !prefersReducedMotion ? MOVE_DURATION_MS : 0
   return (
     <Animated.View {...props} style={[style, { transitionProperty: "top", transitionDuration }]} />
   )
